@@ -1,0 +1,3 @@
+export function createPaymentMock() {
+  return { getEnvironment: () => ({}), registerRoutes() {} };
+}

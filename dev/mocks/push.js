@@ -1,0 +1,3 @@
+export function createPushMock() {
+  return { getEnvironment: () => ({}), registerRoutes() {} };
+}

@@ -1,0 +1,3 @@
+export function createRatesMock() {
+  return { getEnvironment: () => ({}), registerRoutes() {} };
+}

@@ -1,0 +1,3 @@
+export function createTransportMock() {
+  return { getEnvironment: () => ({}), registerRoutes() {} };
+}

@@ -1,0 +1,3 @@
+export function createWeatherMock() {
+  return { getEnvironment: () => ({}), registerRoutes() {} };
+}

@@ -1,0 +1,28 @@
+import { pipeline } from 'node:stream';
+import { stringify } from 'csv-stringify';
+
+/**
+ * Streams `rows`, an iterable or async iterable of arrays, as a download that Hungarian Excel opens:
+ * UTF-8 with a BOM, semicolons and decimal commas. Text that looks like a formula stays text.
+ */
+export function sendCsv(reply, { fileName, header, rows }) {
+  const stringifier = stringify({
+    bom: true,
+    delimiter: ';',
+    record_delimiter: 'windows',
+    quoted_match: /[\r\n]/,
+    header: true,
+    columns: header.map((title, index) => ({ key: String(index), header: title })),
+    escape_formulas: true,
+    cast: {
+      number: (value) => ({ value: String(value).replace('.', ','), escape_formulas: false }),
+    },
+  });
+  const stream = pipeline(rows, stringifier, (error) => {
+    if (error) reply.log.warn({ err: error }, 'CSV export interrupted');
+  });
+  return reply
+    .type('text/csv; charset=utf-8')
+    .header('content-disposition', `attachment; filename="${fileName}"`)
+    .send(stream);
+}

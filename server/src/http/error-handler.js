@@ -1,0 +1,63 @@
+import { STATUS_CODES } from 'node:http';
+import { GatewayError } from '../gateways/gateway-request.js';
+import { ApiError, createValidationError } from './api-error.js';
+
+const RETRY_AFTER_SECONDS = 5;
+const MAX_REPORTED_FIELD_ERRORS = 20;
+
+// SQLSTATE: connection failure, deadlock or serialization failure, exhausted resources, lock
+// timeout and operator intervention. A retry can succeed after each of them.
+const TRANSIENT_ERROR_CODE =
+  /^(08...|40...|53...|55P03|57...|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/;
+// pg reports these without a code.
+const TRANSIENT_ERROR_MESSAGE =
+  /^(Connection terminated|timeout exceeded when|Client .* not queryable)/;
+
+function toApiError(error, request) {
+  if (error instanceof ApiError) return error;
+  if (error instanceof GatewayError) {
+    return new ApiError(503, `${error.gateway}_unavailable`, `The ${error.gateway} service failed`);
+  }
+  if (error.validation) {
+    return createValidationError(
+      error.validation.slice(0, MAX_REPORTED_FIELD_ERRORS).map(({ instancePath, message }) => ({
+        field: instancePath.slice(1).replaceAll('/', '.') || error.validationContext,
+        message,
+      })),
+    );
+  }
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    const { bodyLimit } = request.routeOptions;
+    return new ApiError(413, 'body_too_large', `body exceeds the limit of ${bodyLimit} bytes`);
+  }
+  if (error.statusCode >= 400 && error.statusCode < 500) {
+    return new ApiError(error.statusCode, 'malformed_request', error.message);
+  }
+  if (TRANSIENT_ERROR_CODE.test(error.code) || TRANSIENT_ERROR_MESSAGE.test(error.message)) {
+    return new ApiError(503, 'unavailable', 'The database is temporarily unavailable');
+  }
+  return new ApiError(500, 'internal_error', `Unexpected error in request ${request.id}`);
+}
+
+/** Answers any error as RFC 9457 problem details. */
+export function handleError(error, request, reply) {
+  const { status, code, message, extensions } = toApiError(error, request);
+  if (status >= 500 && !(error instanceof ApiError)) {
+    request.log[status === 500 ? 'error' : 'warn']({ err: error, req: request }, 'Request failed');
+  }
+  if (status === 503) reply.header('retry-after', RETRY_AFTER_SECONDS);
+  const problem = {
+    type: 'about:blank',
+    title: STATUS_CODES[status],
+    ...extensions,
+    status,
+    code,
+    detail: message,
+  };
+  return reply
+    .code(status)
+    .type('application/problem+json')
+    .header('cache-control', 'no-store')
+    .removeHeader('content-disposition')
+    .send(JSON.stringify(problem));
+}

@@ -1,0 +1,46 @@
+import { createHash } from 'node:crypto';
+import { buildInsertValues, sql } from '../database/sql.js';
+import { createFieldError } from '../http/api-error.js';
+import { decodeImage } from './decode-image.js';
+
+const FULL_SIZE_PX = 1600;
+// Fills a list card on a phone with two device pixels per point.
+const THUMBNAIL_SIZE_PX = 720;
+const IMAGE_PATH = /\/images\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})\/\w+\.webp$/;
+
+/** Stores an uploaded public image in both sizes, once per content, and returns its id. */
+export async function storeImage({ database, clock }, content) {
+  const image = await decodeImage(content, FULL_SIZE_PX);
+  const thumbnail = image
+    .clone()
+    .resize(THUMBNAIL_SIZE_PX, THUMBNAIL_SIZE_PX, { fit: 'inside', withoutEnlargement: true });
+  const [fullContent, thumbnailContent] = await Promise.all(
+    [image, thumbnail].map((pipeline) => pipeline.webp({ effort: 2 }).toBuffer()),
+  );
+  const checksum = createHash('sha256').update(content).digest();
+  const row = { checksum, fullContent, thumbnailContent, createdAt: clock.now() };
+  const { id } = await database.queryRow(sql`
+    INSERT INTO images ${buildInsertValues(row)}
+    ON CONFLICT (checksum) DO UPDATE SET checksum = excluded.checksum
+    RETURNING id`);
+  return id;
+}
+
+export const findImageContent = ({ database }, id, size) =>
+  database.queryRow(sql`
+    SELECT ${size === 'full' ? sql`full_content` : sql`thumbnail_content`} AS content
+    FROM images WHERE id = ${id}`);
+
+/** `{imageUrl, thumbnailUrl}`, both `null` without an `imageId`. */
+export const getImageUrls = ({ publicUrl }, imageId) => ({
+  imageUrl: imageId ? `${publicUrl}/images/${imageId}/full.webp` : null,
+  thumbnailUrl: imageId ? `${publicUrl}/images/${imageId}/thumbnail.webp` : null,
+});
+
+/** The id behind an `imageUrl` that `POST /staff/images` returned, or `null` for no URL. */
+export async function resolveImageId({ database }, imageUrl, field = 'imageUrl') {
+  if (!imageUrl) return null;
+  const id = imageUrl.match(IMAGE_PATH)?.[1];
+  if (id && (await database.execute(sql`SELECT FROM images WHERE id = ${id}`))) return id;
+  throw createFieldError(field, 'expected an imageUrl from POST /staff/images');
+}

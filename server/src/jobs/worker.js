@@ -1,0 +1,49 @@
+import { parseCronItems, run } from 'graphile-worker';
+import { createPool } from '../database/database.js';
+import { createWorkerLogger } from './worker-logger.js';
+
+// Payment tasks have workers of their own, so a large push fan-out cannot delay them.
+const CONCURRENCY_BY_WORKER_POOL = { default: 4, payments: 8 };
+// One LISTEN connection per worker pool; the rest fetch and complete jobs.
+const QUEUE_CONNECTION_COUNT = 6;
+
+/** Every feature's tasks: `{name, run(context, payload), cron?, workerPool?}`. `cron` is in UTC. */
+export const getTasks = ({ features }) => features.flatMap(({ tasks = [] }) => tasks);
+
+const toCronItem = ({ name, cron }) => ({
+  task: name,
+  match: cron,
+  // The next tick replaces a failed run, so a failure stays visible only while it recurs.
+  options: { maxAttempts: 1, jobKey: `cron:${name}`, backfillPeriod: 0, priority: -1 },
+});
+
+/** Starts processing jobs and returns a function that stops once the running ones have ended. */
+export async function startWorker(context, { isCronEnabled = true } = {}) {
+  const { settings, logger } = context;
+  const pgPool = createPool(settings.databaseUrl, QUEUE_CONNECTION_COUNT, logger);
+  const runners = [];
+  for (const [poolName, concurrency] of Object.entries(CONCURRENCY_BY_WORKER_POOL)) {
+    const tasks = getTasks(context).filter(({ workerPool = 'default' }) => workerPool === poolName);
+    runners.push(
+      await run({
+        pgPool,
+        concurrency,
+        noHandleSignals: true,
+        logger: createWorkerLogger(logger),
+        taskList: Object.fromEntries(
+          tasks.map((task) => [
+            task.name,
+            async (payload) => void (await task.run(context, payload)),
+          ]),
+        ),
+        parsedCronItems: parseCronItems(
+          tasks.filter(({ cron }) => isCronEnabled && cron).map(toCronItem),
+        ),
+      }),
+    );
+  }
+  return async function stopWorker() {
+    await Promise.all(runners.map((runner) => runner.stop()));
+    await pgPool.end();
+  };
+}

@@ -1,0 +1,3 @@
+import { registerHealthRoutes } from './health-routes.js';
+
+export const operationsFeature = { routes: [registerHealthRoutes] };

@@ -1,0 +1,3 @@
+import { registerProfileRoutes } from './routes.js';
+
+export const profileFeature = { routes: [registerProfileRoutes] };
