@@ -1,1 +1,7 @@
-export const placesFeature = {};
+import { registerPlaceRoutes } from './routes.js';
+import { registerPlaceStaffRoutes } from './staff-routes.js';
+
+export const placesFeature = {
+  routes: [registerPlaceRoutes],
+  staffRoutes: [registerPlaceStaffRoutes],
+};
