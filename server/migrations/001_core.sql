@@ -50,3 +50,9 @@ CREATE TABLE gateway_failures (
   first_failed_at timestamptz(3) NOT NULL,
   last_failed_at timestamptz(3) NOT NULL
 );
+
+-- Written every minute, so that the back office can tell when no worker is running.
+CREATE TABLE worker_heartbeat (
+  is_singleton boolean PRIMARY KEY DEFAULT true CHECK (is_singleton),
+  recorded_at timestamptz(3) NOT NULL
+);

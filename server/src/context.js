@@ -1,6 +1,7 @@
 import { createResponseCache } from './cache/response-cache.js';
 import { features } from './features.js';
 import { loadDistrictMap } from './map/district-map.js';
+import { monitorGateways } from './operations/gateway-monitor.js';
 import { createMetrics } from './operations/metrics.js';
 
 /** What every route and task receives. Close `responseCache` when done with it. */
@@ -8,7 +9,7 @@ export async function createContext({ settings, database, gateways, clock, logge
   const base = { settings, database, clock, logger };
   return {
     ...base,
-    gateways,
+    gateways: monitorGateways(base, gateways),
     features,
     metrics: createMetrics(),
     districtMap: await loadDistrictMap(settings.mapDirectory),

@@ -2,6 +2,7 @@ import { createContext } from './context.js';
 import { migrateDatabase } from './database/migrate.js';
 import { createApp } from './http/create-app.js';
 import { startWorker } from './jobs/worker.js';
+import { startMetricsServer } from './operations/metrics-server.js';
 
 // Requests that are still open after this long are cut, so that a stalled upload cannot block a stop.
 const SHUTDOWN_TIMEOUT_MS = 10_000;
@@ -26,16 +27,18 @@ export async function createServer(dependencies) {
   const context = await createContext(dependencies);
   const app = await createApp(context);
   let stopWorker;
+  let stopMetricsServer;
   return {
     app,
     context,
     async start(workerOptions) {
-      const { processRole, host, port } = settings;
+      const { processRole, host, port, metricsPort } = settings;
+      if (metricsPort) stopMetricsServer = await startMetricsServer(context);
       if (processRole !== 'api') stopWorker = await startWorker(context, workerOptions);
       if (processRole !== 'worker') await app.listen({ host, port, backlog: 4096 });
     },
     async stop() {
-      await Promise.all([closeApp(app), stopWorker?.()]);
+      await Promise.all([closeApp(app), stopWorker?.(), stopMetricsServer?.()]);
       await context.responseCache.close();
       await database.close();
     },

@@ -1,5 +1,6 @@
 import { parseCronItems, run } from 'graphile-worker';
 import { createPool } from '../database/database.js';
+import { recordHeartbeat } from './heartbeat.js';
 import { createWorkerLogger } from './worker-logger.js';
 
 // Payment tasks have workers of their own, so a large push fan-out cannot delay them.
@@ -13,7 +14,7 @@ export const getTasks = ({ features }) => features.flatMap(({ tasks = [] }) => t
 const toCronItem = ({ name, cron }) => ({
   task: name,
   match: cron,
-  // The next tick replaces a failed run, so a failure stays visible only while it recurs.
+  // The next tick is the retry, and the job key keeps ticks from piling up behind a busy worker.
   options: { maxAttempts: 1, jobKey: `cron:${name}`, backfillPeriod: 0, priority: -1 },
 });
 
@@ -42,6 +43,7 @@ export async function startWorker(context, { isCronEnabled = true } = {}) {
       }),
     );
   }
+  await recordHeartbeat(context);
   return async function stopWorker() {
     await Promise.all(runners.map((runner) => runner.stop()));
     await pgPool.end();
