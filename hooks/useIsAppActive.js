@@ -1,0 +1,3 @@
+import { useDeviceStatus } from './useDeviceStatus';
+
+export const useIsAppActive = () => useDeviceStatus('isAppActive');

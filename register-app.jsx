@@ -1,0 +1,18 @@
+import '@expo/metro-runtime';
+import './global.css';
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { DataProviders } from './context/DataProviders';
+
+const routes = require.context('./app', true, /\.jsx?$/);
+
+/** Starts the app on `platformServices`, which the entry point chooses. */
+export function registerApp(platformServices) {
+  registerRootComponent(function Root() {
+    return (
+      <DataProviders platformServices={platformServices}>
+        <ExpoRoot context={routes} />
+      </DataProviders>
+    );
+  });
+}
