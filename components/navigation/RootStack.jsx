@@ -1,0 +1,26 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect } from 'react';
+import { useTheme } from '../../context/ThemeContext';
+
+/** The stack of all screens, with the system's own surfaces coloured to match the theme. */
+export function RootStack() {
+  const { scheme, colors, isMotionReduced } = useTheme();
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+
+  useEffect(() => {
+    setBackgroundColorAsync(colors.background);
+  }, [colors.background]);
+
+  return (
+    <ThemeProvider
+      value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+    >
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <Stack
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+      />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,29 @@
+import { ScrollView, View } from 'react-native';
+import { SCREEN_GAP } from './layout';
+import { ScreenFrame } from './ScreenFrame';
+
+/**
+ * A screen whose `children` are spaced, and scroll unless `isScrollable` is false.
+ *
+ * - `eyebrow`, `title`, `actions` and `onBack` make the header. Outside the tabs it has a back button.
+ * - `hero` is a full-width cover in place of the title, under floating back and action buttons.
+ * - `footer` stays above the keyboard and the home indicator.
+ * - `resource` adds pull to refresh.
+ */
+export function Screen({ isScrollable = true, scrollRef, children, ...frameProps }) {
+  function renderBody({ header, scrollProps }) {
+    const contentStyle = { ...scrollProps.contentContainerStyle, gap: SCREEN_GAP };
+    const Body = isScrollable ? ScrollView : View;
+    const bodyProps = isScrollable
+      ? { ...scrollProps, ref: scrollRef, tabIndex: 0, contentContainerStyle: contentStyle }
+      : { style: { ...contentStyle, flex: 1 } };
+    return (
+      <Body {...bodyProps}>
+        {header}
+        {children}
+      </Body>
+    );
+  }
+
+  return <ScreenFrame renderBody={renderBody} {...frameProps} />;
+}

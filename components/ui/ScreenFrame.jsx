@@ -1,0 +1,94 @@
+import { KeyboardAvoidingView, RefreshControl, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../context/ThemeContext';
+import { BackButton } from './BackButton';
+import { Glows } from './Glows';
+import { SCREEN_GAP, SCREEN_PADDING, useBottomInset, useIsTabScreen } from './layout';
+import { ScreenHeader } from './ScreenHeader';
+
+const VERTICAL_PADDING = 14;
+const HORIZONTAL_PADDING_STYLE = { paddingHorizontal: SCREEN_PADDING };
+
+/**
+ * What Screen and ListScreen share. `renderBody({ header, scrollProps })` returns the scrolling
+ * element; `header` is what must scroll with its content.
+ */
+export function ScreenFrame({ hero, footer, resource, renderBody, ...headerProps }) {
+  const { colors, isLargeText } = useTheme();
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const isHeaderFixed = !useIsTabScreen() && !isLargeText;
+  const titleHeader = !hero && headerProps.title ? <ScreenHeader {...headerProps} /> : null;
+
+  const header = hero ? (
+    <View style={{ marginHorizontal: -SCREEN_PADDING, marginBottom: 6 }}>{hero}</View>
+  ) : (
+    !isHeaderFixed && titleHeader
+  );
+  const scrollProps = {
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: {
+      ...HORIZONTAL_PADDING_STYLE,
+      paddingTop: hero || (titleHeader && isHeaderFixed) ? 0 : VERTICAL_PADDING,
+      paddingBottom: (footer ? 0 : bottomInset) + SCREEN_PADDING,
+    },
+    refreshControl: resource && (
+      <RefreshControl
+        refreshing={Boolean(resource.isRefreshing)}
+        onRefresh={() => resource.refresh()}
+        tintColor={colors.accent}
+        colors={[colors.accent]}
+        progressBackgroundColor={colors.raised}
+      />
+    ),
+  };
+
+  return (
+    <View role="main" className="flex-1 bg-background">
+      <Glows />
+      {/* Android draws edge to edge and no longer resizes the window, so both platforms pad. */}
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: insets.top }}>
+        {hero && (
+          <>
+            <View
+              className="absolute z-10"
+              style={{ top: insets.top + VERTICAL_PADDING, left: SCREEN_PADDING }}
+            >
+              <BackButton onPress={headerProps.onBack} />
+            </View>
+            <View
+              className="absolute z-10 flex-row gap-2"
+              style={{ top: insets.top + VERTICAL_PADDING, right: SCREEN_PADDING }}
+            >
+              {headerProps.actions}
+            </View>
+          </>
+        )}
+        {isHeaderFixed && titleHeader && (
+          <View
+            style={{
+              ...HORIZONTAL_PADDING_STYLE,
+              paddingTop: VERTICAL_PADDING,
+              paddingBottom: SCREEN_GAP,
+            }}
+          >
+            {titleHeader}
+          </View>
+        )}
+        {renderBody({ header, scrollProps })}
+        {footer && (
+          <View
+            className="gap-2 border-t border-border bg-background"
+            style={{
+              ...HORIZONTAL_PADDING_STYLE,
+              paddingTop: VERTICAL_PADDING,
+              paddingBottom: bottomInset + VERTICAL_PADDING,
+            }}
+          >
+            {footer}
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+import { Text as NativeText } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { getTextProps } from './typography';
+
+/**
+ * `variant` is a key of the type scale in typography.js, `tone` a colour token and `weight` one of
+ * 'regular', 'medium' and 'bold'. `className` is for layout only.
+ */
+export function Text({ variant, tone, weight, isHeading, className = '', style, ...props }) {
+  const textProps = getTextProps(useTheme(), { variant, tone, weight });
+  return (
+    <NativeText
+      {...(isHeading && { role: 'heading', 'aria-level': 2 })}
+      className={`shrink ${className}`}
+      maxFontSizeMultiplier={textProps.maxFontSizeMultiplier}
+      style={[textProps.style, style]}
+      {...props}
+    />
+  );
+}
