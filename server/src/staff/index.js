@@ -1,1 +1,3 @@
-export const staffFeature = {};
+import { registerBackOfficeRoutes } from './back-office-routes.js';
+
+export const staffFeature = { routes: [registerBackOfficeRoutes] };

@@ -1,0 +1,78 @@
+import {
+  Link,
+  Table,
+  TableBody,
+  TableCell,
+  TableContainer,
+  TableHead,
+  TableRow,
+} from '@mui/material';
+import { Link as RouterLink, useNavigate } from 'react-router';
+
+const getCellProps = ({ align, isSecondary }) => ({
+  align,
+  sx: isSecondary ? { display: { xs: 'none', lg: 'table-cell' } } : undefined,
+});
+
+function RecordRow({ record, columns, path }) {
+  const navigate = useNavigate();
+
+  function openRecord({ target, currentTarget }) {
+    // React also bubbles clicks from a dialog that a cell has opened.
+    if (currentTarget.contains(target) && !target.closest('a, button, input')) navigate(path);
+  }
+
+  return (
+    <TableRow {...(path && { hover: true, onClick: openRecord, sx: { cursor: 'pointer' } })}>
+      {columns.map((column, index) => (
+        <TableCell key={column.label} {...getCellProps(column)}>
+          {index === 0 && path ? (
+            <Link
+              component={RouterLink}
+              to={path}
+              color="inherit"
+              underline="none"
+              sx={{ display: 'block' }}
+            >
+              {column.render(record)}
+            </Link>
+          ) : (
+            column.render(record)
+          )}
+        </TableCell>
+      ))}
+    </TableRow>
+  );
+}
+
+/**
+ * A column is `{label, render(record), align, isSecondary}`; a narrow screen hides the secondary
+ * ones. With `getPath(record)`, a row opens that path.
+ */
+export function RecordTable({ columns, records, getPath }) {
+  return (
+    <TableContainer>
+      <Table>
+        <TableHead>
+          <TableRow>
+            {columns.map((column) => (
+              <TableCell key={column.label} {...getCellProps(column)}>
+                {column.label}
+              </TableCell>
+            ))}
+          </TableRow>
+        </TableHead>
+        <TableBody>
+          {records.map((record, index) => (
+            <RecordRow
+              key={record.id ?? index}
+              record={record}
+              columns={columns}
+              path={getPath?.(record)}
+            />
+          ))}
+        </TableBody>
+      </Table>
+    </TableContainer>
+  );
+}

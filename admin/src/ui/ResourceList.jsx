@@ -1,0 +1,103 @@
+import AddIcon from '@mui/icons-material/AddRounded';
+import { Button, Card } from '@mui/material';
+import {
+  InfiniteListBase,
+  useInfinitePaginationContext,
+  useListContext,
+  useResourceContext,
+} from 'react-admin';
+import { Link } from 'react-router';
+import { EmptyState } from './EmptyState.jsx';
+import { ListFilters } from './ListFilters.jsx';
+import { Page } from './Page.jsx';
+import { ErrorState, LoadingState } from './QueryState.jsx';
+import { RecordTable } from './RecordTable.jsx';
+
+const PAGE_SIZE = 25;
+// The page shows a failure in place, so react-admin's toast is switched off.
+const QUERY_OPTIONS = { onError() {} };
+
+function ListError() {
+  const { error, refetch } = useListContext();
+  return error && <ErrorState error={error} onRetry={refetch} />;
+}
+
+/** The enclosing list's records. A `getPath` of `null` makes rows that open nothing. */
+export function ListTable({ columns, emptyText = 'Itt még nincs tétel.', getPath }) {
+  const { data, error, filterValues, resource } = useListContext();
+  const { hasNextPage, fetchNextPage, isFetchingNextPage } = useInfinitePaginationContext();
+  if (!data) return !error && <LoadingState />;
+  return (
+    <>
+      <Card>
+        {data.length === 0 ? (
+          <EmptyState
+            text={
+              filterValues.q ? 'Nincs találat. Próbáljon más keresőszót vagy szűrőt.' : emptyText
+            }
+          />
+        ) : (
+          <RecordTable
+            columns={columns}
+            records={data}
+            getPath={getPath === undefined ? ({ id }) => `/${resource}/${id}` : getPath}
+          />
+        )}
+      </Card>
+      {hasNextPage && (
+        <Button
+          variant="outlined"
+          loading={isFetchingNextPage}
+          onClick={() => fetchNextPage()}
+          sx={{ alignSelf: 'center' }}
+        >
+          Továbbiak betöltése
+        </Button>
+      )}
+    </>
+  );
+}
+
+/**
+ * The list page of the enclosing resource. `searchLabel` adds the `q` filter, `tabs` is
+ * `{source, choices}` and `filters` holds react-admin inputs. `children` replace the table.
+ */
+export function ResourceList(props) {
+  const { eyebrow, title, backPath, actions, createLabel, searchLabel, tabs, filters } = props;
+  const resource = useResourceContext(props);
+  const pageActions = (
+    <>
+      {actions}
+      {createLabel && (
+        <Button
+          variant="contained"
+          startIcon={<AddIcon />}
+          component={Link}
+          to={`/${resource}/create`}
+        >
+          {createLabel}
+        </Button>
+      )}
+    </>
+  );
+  return (
+    <InfiniteListBase
+      resource={resource}
+      perPage={PAGE_SIZE}
+      filterDefaultValues={props.filterDefaultValues}
+      queryOptions={QUERY_OPTIONS}
+      // A search can hold a resident's name, which must not stay in the browser's storage.
+      storeKey={false}
+    >
+      <Page eyebrow={eyebrow} title={title} backPath={backPath} actions={pageActions}>
+        {(searchLabel || tabs || filters) && (
+          <ListFilters searchLabel={searchLabel} tabs={tabs} filters={filters} />
+        )}
+        <ListError />
+        {props.children || (
+          <ListTable columns={props.columns} emptyText={props.emptyText} getPath={props.getPath} />
+        )}
+      </Page>
+    </InfiniteListBase>
+  );
+}
