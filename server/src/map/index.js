@@ -1,1 +1,3 @@
-export const mapFeature = {};
+import { registerMapRoutes } from './routes.js';
+
+export const mapFeature = { routes: [registerMapRoutes] };
