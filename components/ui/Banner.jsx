@@ -12,6 +12,7 @@ const DEFAULT_ICONS = { warning: 'warning', danger: 'alert-circle', success: 'ch
 export function Banner({
   title,
   message,
+  label = title ? `${title}, ${message}` : message,
   icon,
   tone = 'warning',
   actionIcon = 'chevron-forward',
@@ -45,7 +46,7 @@ export function Banner({
   );
   if (!onPress) return content;
   return (
-    <Touchable aria-label={title ? `${title}, ${message}` : message} onPress={onPress}>
+    <Touchable aria-label={label} onPress={onPress}>
       {content}
     </Touchable>
   );

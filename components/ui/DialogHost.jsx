@@ -28,7 +28,7 @@ export function DialogHost() {
       onClose={() => answerDialog(false)}
       onModalShow={() => focusElement(titleRef.current)}
       onModalHide={() => activeDialog.closeDialog(answer.isConfirmed)}
-      style={{ paddingHorizontal: SCREEN_PADDING, paddingBottom: 40 }}
+      style={{ paddingHorizontal: SCREEN_PADDING, marginBottom: 40 }}
     >
       <View className="shrink overflow-hidden rounded-[28px] border border-border bg-raised">
         <ScrollView contentContainerClassName="gap-2.5 p-5">

@@ -4,11 +4,24 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 
 /** Says why there is nothing to show. `action` holds the props of a Button for the next step. */
-export function EmptyState({ icon = 'file-tray', tone, title, message, action, children }) {
+export function EmptyState({
+  icon = 'file-tray',
+  tone,
+  title,
+  isPageTitle,
+  message,
+  action,
+  children,
+}) {
   return (
     <View className="items-center gap-2 px-2 py-8">
       <IconTile icon={icon} tone={tone} size={64} />
-      <Text isHeading variant="heading" className="mt-2 max-w-full text-center">
+      <Text
+        isHeading
+        aria-level={isPageTitle ? 1 : 2}
+        variant="heading"
+        className="mt-2 max-w-full text-center"
+      >
         {title}
       </Text>
       {message && (

@@ -1,4 +1,4 @@
-import { Pressable, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
@@ -6,6 +6,10 @@ import { useTheme } from '../../context/ThemeContext';
 const ANIMATION_DURATION_MS = 220;
 // react-native-animatable replaces a duration of 0 with its default of one second.
 const INSTANT_DURATION_MS = 1;
+
+const styles = StyleSheet.create({
+  content: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
+});
 
 /** The modal layer under sheets and dialogs. The backdrop and the system's back action close it. */
 export function Overlay({ label, onClose, style, children, ...props }) {
@@ -15,7 +19,6 @@ export function Overlay({ label, onClose, style, children, ...props }) {
   return (
     <Modal
       aria-label={label}
-      avoidKeyboard
       statusBarTranslucent
       navigationBarTranslucent
       backdropOpacity={0.6}
@@ -30,10 +33,16 @@ export function Overlay({ label, onClose, style, children, ...props }) {
       backdropTransitionOutTiming={duration}
       onBackButtonPress={onClose}
       onAccessibilityEscape={onClose}
-      style={{ margin: 0, paddingTop: insets.top + 16, ...style }}
+      style={{ margin: 0 }}
       {...props}
     >
-      {children}
+      {/* The library's own `avoidKeyboard` does nothing on Android. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.content, { marginTop: insets.top + 16 }, style]}
+      >
+        {children}
+      </KeyboardAvoidingView>
     </Modal>
   );
 }

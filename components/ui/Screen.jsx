@@ -6,6 +6,7 @@ import { ScreenFrame } from './ScreenFrame';
  * A screen whose `children` are spaced, and scroll unless `isScrollable` is false.
  *
  * - `eyebrow`, `title`, `actions` and `onBack` make the header. Outside the tabs it has a back button.
+ * - `toolbar`, such as a search field, stays with the header.
  * - `hero` is a full-width cover in place of the title, under floating back and action buttons.
  * - `footer` stays above the keyboard and the home indicator.
  * - `resource` adds pull to refresh.

@@ -13,12 +13,17 @@ const HORIZONTAL_PADDING_STYLE = { paddingHorizontal: SCREEN_PADDING };
  * What Screen and ListScreen share. `renderBody({ header, scrollProps })` returns the scrolling
  * element; `header` is what must scroll with its content.
  */
-export function ScreenFrame({ hero, footer, resource, renderBody, ...headerProps }) {
+export function ScreenFrame({ hero, toolbar, footer, resource, renderBody, ...headerProps }) {
   const { colors, isLargeText } = useTheme();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const isHeaderFixed = !useIsTabScreen() && !isLargeText;
-  const titleHeader = !hero && headerProps.title ? <ScreenHeader {...headerProps} /> : null;
+  const titleHeader = !hero && Boolean(headerProps.title) && (
+    <View style={{ gap: SCREEN_GAP }}>
+      <ScreenHeader {...headerProps} />
+      {toolbar}
+    </View>
+  );
 
   const header = hero ? (
     <View style={{ marginHorizontal: -SCREEN_PADDING, marginBottom: 6 }}>{hero}</View>
