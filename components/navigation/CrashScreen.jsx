@@ -23,6 +23,7 @@ export function CrashScreen({ error }) {
       contentContainerClassName="grow justify-center px-4 py-16"
     >
       <EmptyState
+        isPageTitle
         icon="warning"
         tone="danger"
         title={t('common.crash.title')}

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
 import { useTheme } from '../../context/ThemeContext';
+import { VersionGate } from './VersionGate';
 
 /** The stack of all screens, with the system's own surfaces coloured to match the theme. */
 export function RootStack() {
@@ -19,6 +20,9 @@ export function RootStack() {
     >
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <Stack
+        screenLayout={({ route, children }) => (
+          <VersionGate routeName={route.name}>{children}</VersionGate>
+        )}
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
       />
     </ThemeProvider>
