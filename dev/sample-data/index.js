@@ -1,4 +1,5 @@
 import { sql } from '@kapualj/server/database/sql';
+import { seedDailyInfo } from './daily-info.js';
 import { seedDistrictSettings } from './district-settings.js';
 import { seedEvents } from './events.js';
 import { seedNews } from './news.js';
@@ -12,6 +13,7 @@ const SEED_STEPS = [
   seedStaff,
   seedPlaces,
   seedNews,
+  seedDailyInfo,
   seedEvents,
   seedReports,
   seedSurveys,

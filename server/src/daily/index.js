@@ -1,1 +1,7 @@
-export const dailyFeature = {};
+import { refreshDailyInfo } from './refresh-daily-info.js';
+import { registerDailyRoutes } from './routes.js';
+
+export const dailyFeature = {
+  routes: [registerDailyRoutes],
+  tasks: [{ name: 'refresh_daily_info', cron: '* * * * *', run: refreshDailyInfo }],
+};

@@ -1,3 +1,65 @@
+import { convertWordLists } from '@kapualj/domain/word-lists';
 import sanitizeHtml from 'sanitize-html';
+import { getImageUrls } from '../images/image-store.js';
 
-export const sanitizeRichText = (settings, html) => sanitizeHtml(html);
+const STORED_IMAGE_PATH = /\/images\/([0-9a-f-]{36})\/\w+\.webp$/;
+// Word separates paragraphs with empty ones.
+const EMPTY_PARAGRAPH = /<p>(?:\s|<br \/>|<\/?(?:strong|em|u)>){0,100}<\/p>/g;
+
+const SANITIZER_OPTIONS = {
+  allowedTags: [
+    ...['p', 'h2', 'h3', 'ul', 'ol', 'li', 'blockquote', 'br', 'hr', 'img'],
+    ...['a', 'strong', 'em', 'u', 's', 'sub', 'sup'],
+    ...['table', 'thead', 'tbody', 'tr', 'th', 'td'],
+  ],
+  allowedAttributes: {
+    a: ['href'],
+    img: ['src', 'alt'],
+    ol: ['start'],
+    th: ['colspan', 'rowspan'],
+    td: ['colspan', 'rowspan'],
+  },
+  allowedSchemes: ['https', 'http', 'mailto', 'tel'],
+  allowProtocolRelative: false,
+  nonTextTags: ['script', 'style', 'textarea', 'option', 'xmp', 'title', 'xml', 'noscript'],
+  // Deeper markup could overflow the stack of a recursive renderer.
+  nestingLimit: 40,
+};
+
+// The page's own title is the only first-level heading.
+const TAG_REPLACEMENTS = {
+  h1: 'h2',
+  h4: 'h3',
+  h5: 'h3',
+  h6: 'h3',
+  b: 'strong',
+  i: 'em',
+  strike: 's',
+  del: 's',
+};
+
+const getStoredImageUrl = (settings, url = '') =>
+  getImageUrls(settings, url.match(STORED_IMAGE_PATH)?.[1]).imageUrl;
+
+/**
+ * Reduces `html` to an allow-list. An image is kept only if it is in the image store, because
+ * loading any other would reveal the reader's address to a third party.
+ */
+export function sanitizeRichText(settings, html) {
+  function transformImage(tagName, { src, alt = '' }) {
+    const imageUrl = getStoredImageUrl(settings, src);
+    return imageUrl
+      ? { tagName, attribs: { src: imageUrl, alt } }
+      : { tagName: 'span', attribs: {} };
+  }
+  return sanitizeHtml(convertWordLists(html), {
+    ...SANITIZER_OPTIONS,
+    transformTags: { ...TAG_REPLACEMENTS, img: transformImage },
+  })
+    .replace(EMPTY_PARAGRAPH, '')
+    .trim();
+}
+
+/** Points the images of sanitised `html` at the current PUBLIC_URL, which may have changed. */
+export const rebaseImageUrls = (settings, html) =>
+  html.replace(/(?<=<img src=")[^"]+/g, (url) => getStoredImageUrl(settings, url));

@@ -1,0 +1,108 @@
+import { normalizeSearchText } from '@kapualj/domain/search-text';
+import { createPage, decodeCursor } from '../database/pagination.js';
+import { buildInsertValues, sql } from '../database/sql.js';
+import { updateVersionedRow } from '../database/versioned-update.js';
+import { convertHtmlToText } from '../html/plain-text.js';
+import { sanitizeRichText } from '../html/rich-text.js';
+import { assertFound } from '../http/api-error.js';
+import { resolveImageId } from '../images/image-store.js';
+import { enqueueJob } from '../jobs/enqueue-job.js';
+import { selectNewestRows } from './newest-rows.js';
+import { SUMMARY_COLUMNS, buildPublishedCondition, toArticle, toSummary } from './news-rows.js';
+import { notifyFollowersTask } from './notify-followers.js';
+import { lockTopics } from './topics.js';
+
+function getStatus({ isDraft, publishedAt }, now) {
+  if (isDraft) return 'draft';
+  return new Date(publishedAt) > now ? 'scheduled' : 'published';
+}
+
+const toStaffItem = ({ settings, clock }, row) => ({
+  ...toArticle(settings, row),
+  status: getStatus(row, clock.now()),
+});
+
+export async function listStaffNews({ database, settings, clock }, query) {
+  const { q, type, status, cursor, limit } = query;
+  const now = clock.now();
+  const conditionsByStatus = {
+    draft: sql`is_draft`,
+    scheduled: sql`NOT is_draft AND published_at > ${now}`,
+    published: buildPublishedCondition(now),
+  };
+  const rows = await selectNewestRows(database, {
+    columns: sql`${SUMMARY_COLUMNS}, is_draft, is_pinned, is_push_requested, push_sent_at,
+      version, created_at`,
+    sortColumn: sql`coalesce(published_at, created_at)`,
+    conditions: [type && sql`type = ${type}`, conditionsByStatus[status]],
+    cursorKey: decodeCursor(cursor),
+    q,
+    rowCount: limit + 1,
+  });
+  return createPage(
+    rows.map((row) => ({ ...toSummary(settings, row), status: getStatus(row, now) })),
+    limit,
+    ({ publishedAt, createdAt, id }) => [publishedAt ?? createdAt, id],
+  );
+}
+
+export async function getStaffNewsItem(context, id) {
+  const row = await context.database.queryRow(sql`SELECT * FROM news WHERE id = ${id}`);
+  return toStaffItem(context, assertFound(row, 'news item'));
+}
+
+async function toColumnValues(context, input) {
+  const { title, type, isDraft, isPinned, isPushRequested, roadClosure } = input;
+  const body = sanitizeRichText(context.settings, input.body);
+  return {
+    title,
+    body,
+    type,
+    topics: [...new Set(input.topics)],
+    imageId: await resolveImageId(context, input.imageUrl),
+    imageAlt: input.imageAlt ?? '',
+    isDraft,
+    isPinned,
+    isPushRequested,
+    closureLine: roadClosure ? JSON.stringify(roadClosure.line) : null,
+    closureStartsAt: roadClosure ? new Date(roadClosure.startsAt) : null,
+    closureEndsAt: roadClosure ? new Date(roadClosure.endsAt) : null,
+    searchText: normalizeSearchText(`${title}\n${convertHtmlToText(body)}`),
+  };
+}
+
+async function saveNewsItem(context, input, writeRow) {
+  const values = await toColumnValues(context, input);
+  const row = await context.database.runInTransaction(async (transaction) => {
+    await lockTopics(transaction, values.topics);
+    if (input.isPushRequested) await enqueueJob(transaction, notifyFollowersTask.name);
+    return writeRow(transaction, values);
+  });
+  return toStaffItem(context, row);
+}
+
+function getPublicationTime({ clock }, { publishedAt, isDraft }) {
+  if (publishedAt) return new Date(publishedAt);
+  return isDraft ? null : clock.now();
+}
+
+export const createNewsItem = (context, input) =>
+  saveNewsItem(context, input, (transaction, values) => {
+    const publishedAt = getPublicationTime(context, input);
+    const row = { ...values, publishedAt, createdAt: context.clock.now() };
+    return transaction.queryRow(sql`INSERT INTO news ${buildInsertValues(row)} RETURNING *`);
+  });
+
+/** An absent `publishedAt` keeps the stored one, and `null` clears it. */
+export const updateNewsItem = (context, id, input) =>
+  saveNewsItem(context, input, (transaction, values) => {
+    const time = getPublicationTime(context, input);
+    const publishedAt =
+      input.publishedAt === undefined ? sql`coalesce(published_at, ${time})` : time;
+    const { version } = input;
+    return updateVersionedRow(transaction, 'news', { id, version }, { ...values, publishedAt });
+  });
+
+export async function deleteNewsItem({ database }, id) {
+  assertFound(await database.execute(sql`DELETE FROM news WHERE id = ${id}`), 'news item');
+}
