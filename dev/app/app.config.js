@@ -1,7 +1,15 @@
 const { expo } = require('../../app.json');
 
+const { name, slug, scheme, version, userInterfaceStyle, experiments } = expo;
+
+// On a phone, this entry runs inside a development build of the root project.
 module.exports = {
-  ...expo,
+  name,
+  slug,
+  scheme,
+  version,
+  userInterfaceStyle,
+  experiments,
   platforms: ['web', 'ios', 'android'],
   web: {
     bundler: 'metro',
@@ -9,4 +17,5 @@ module.exports = {
     lang: 'hu',
     favicon: '../../assets/images/splash-icon.png',
   },
+  extra: {},
 };

@@ -1,0 +1,15 @@
+import { parseUrl } from './link-policy';
+
+const ROUTES_BY_PUBLIC_PAGE = { hirek: 'news', esemenyek: 'events' };
+const PUBLIC_PAGE_PATTERN = /^\/(hirek|esemenyek)\/([\w-]+)/;
+
+/** The route for a `link` that the system hands to the app, or null if it must not navigate. */
+export function resolveSystemLink(link) {
+  const url = parseUrl(link);
+  // The sign-in session reads its own return link.
+  if (!url || link.includes('app/sign-in-return')) return null;
+  // Otherwise anyone could show their own page inside the district's app.
+  if (url.searchParams.has('url')) return null;
+  const [, page, id] = url.pathname.match(PUBLIC_PAGE_PATTERN) ?? [];
+  return page ? `/${ROUTES_BY_PUBLIC_PAGE[page]}/${id}` : link;
+}
