@@ -26,6 +26,8 @@ export const websiteSchema = z
   .string()
   .trim()
   .max(2000)
+  // An e-mail address would otherwise pass as a URL with a user name.
+  .regex(/^(?!(?:https?:\/\/)?[^/]*@)/i, 'invalid_web')
   .overwrite((address) => (/^[a-z][a-z\d+-]*:/i.test(address) ? address : `https://${address}`))
   .pipe(z.url({ protocol: /^https?$/, hostname: /\.[^.]{2,}$/, error: 'invalid_web' }));
 

@@ -1,0 +1,46 @@
+import { CsvError, parse } from 'csv-parse/sync';
+import { createTableRow } from './cell-text.js';
+import { HEADER_SEARCH_ROW_COUNT, assertRowCount, createFileError } from './import-errors.js';
+import { findHeader, selectBest } from './table-header.js';
+
+const DELIMITERS = [';', ',', '\t'];
+const SAMPLE_LENGTH = 16_384;
+
+function parseRows(text, options) {
+  let rowCount = 0;
+  return parse(text, {
+    record_delimiter: ['\r\n', '\n', '\r'],
+    relax_column_count: true,
+    relax_quotes: true,
+    skip_empty_lines: true,
+    ltrim: true,
+    ...options,
+    on_record(values, { records, empty_lines: emptyLineCount }) {
+      const row = createTableRow(values, records + emptyLineCount);
+      if (row) rowCount += 1;
+      assertRowCount(rowCount - HEADER_SEARCH_ROW_COUNT);
+      return row;
+    },
+  });
+}
+
+/** Counting characters would be misled by decimal commas, so the most plausible header decides. */
+function selectDelimiter(text) {
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  const candidates = DELIMITERS.map((delimiter) => ({
+    delimiter,
+    header: findHeader(parseRows(sample, { delimiter, skip_records_with_error: true })),
+  }));
+  return selectBest(candidates, ({ header }) => header.score).delimiter;
+}
+
+/** The rows that are not empty, numbered as a spreadsheet shows them. */
+export function readCsvRows(text) {
+  try {
+    return parseRows(text, { delimiter: selectDelimiter(text) });
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    const rowNumber = error.records + error.empty_lines + 1;
+    throw createFileError('invalid_csv', `row ${rowNumber}: ${error.message}`, { rowNumber });
+  }
+}
