@@ -6,13 +6,15 @@ import { DataProviders } from './context/DataProviders';
 
 const routes = require.context('./app', true, /\.jsx?$/);
 
+export function Root({ platformServices }) {
+  return (
+    <DataProviders platformServices={platformServices}>
+      <ExpoRoot context={routes} />
+    </DataProviders>
+  );
+}
+
 /** Starts the app on `platformServices`, which the entry point chooses. */
 export function registerApp(platformServices) {
-  registerRootComponent(function Root() {
-    return (
-      <DataProviders platformServices={platformServices}>
-        <ExpoRoot context={routes} />
-      </DataProviders>
-    );
-  });
+  registerRootComponent(() => <Root platformServices={platformServices} />);
 }

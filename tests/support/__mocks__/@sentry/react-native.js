@@ -1,0 +1,3 @@
+export const init = jest.fn();
+// A reported exception fails the test, as any console error does.
+export const captureException = jest.fn((error) => console.error(error));

@@ -1,0 +1,1 @@
+module.exports = { ...jest.requireActual('expo-apple-authentication'), signInAsync: jest.fn() };

@@ -1,0 +1,1 @@
+// Replaces the imports that only Metro can load.
