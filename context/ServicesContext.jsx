@@ -6,10 +6,11 @@ const ServicesContext = createContext(null);
 
 /** Renders `children` once the session, the settings and the connection type are known. */
 export function ServicesProvider({ platformServices, children }) {
-  const swr = useSWRConfig();
-  const [services] = useState(() => createAppServices(platformServices, swr));
+  const { cache, mutate } = useSWRConfig();
+  const [services] = useState(() => createAppServices(platformServices));
   const [isRestored, setIsRestored] = useState(false);
 
+  useEffect(() => services.resources.attachSwr({ cache, mutate }), [services, cache, mutate]);
   useEffect(() => {
     services
       .restoreState()

@@ -35,6 +35,7 @@ function useBlockingError(isPrivate) {
  * - `isPerUser`: the same, but a guest gets the public response
  * - `isPersisted: false`: kept in memory only, for searches and positions
  * - `isPinned`: never evicted
+ * - `listPath`: a list whose saved items serve as the saved copy of `<listPath>/<id>`
  * - `isLive`: revalidated even with data saver on; implied by `pollIntervalMs`
  * - `keepPreviousData`: shows the previous path's data while a new path loads
  */

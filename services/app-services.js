@@ -10,7 +10,7 @@ import { createSession } from './session/session';
 import { createSettingsStore } from './settings-store';
 
 /** Adds the services that are the same on every platform to the ones that an entry point passes. */
-export function createAppServices(platformServices, swr) {
+export function createAppServices(platformServices) {
   const base = { ...platformServices, storage: AsyncStorage };
   const database = createDatabase(() => openDatabaseAsync('kapualj.db'));
   const deviceStatus = createDeviceStatus();
@@ -19,7 +19,7 @@ export function createAppServices(platformServices, swr) {
   const account = createAccount({ api, session });
   const settingsStore = createSettingsStore({ ...base, session, account });
   const responseStore = createResponseStore(database);
-  const resources = createResourceCache({ ...base, api, responseStore, swr });
+  const resources = createResourceCache({ ...base, api, responseStore });
   session.addSignOutHandler(resources.deleteOwnerEntries);
 
   const restoreState = () =>

@@ -19,6 +19,13 @@ export function getLinkTarget(url, trustedOrigins = []) {
   return isSecure ? 'browser' : 'system';
 }
 
+/** The same for a web view's navigation request. A card check builds its frames from `about:blank`. */
+export function getNavigationTarget({ url, isTopFrame = true }, trustedOrigins) {
+  if (/^about:(blank|srcdoc)/.test(url)) return isTopFrame ? 'blocked' : 'browser';
+  const target = getLinkTarget(url, trustedOrigins);
+  return !isTopFrame && target === 'system' && /^http:/i.test(url) ? 'blocked' : target;
+}
+
 /**
  * The addresses to offer the system for `url`, in order. Android pages start an app with
  * `intent://path#Intent;scheme=bank;S.browser_fallback_url=...;end`, which `Linking` cannot open.

@@ -1,5 +1,3 @@
-import { createStore } from '../../utils/create-store';
-
 const PUBLIC_OWNER_ID = 'public';
 
 const applyDefaults = (resource) => ({
@@ -18,16 +16,16 @@ function isEntryFresh(entry, maxAgeMs) {
 
 /**
  * Keeps swr's cache, SQLite and the API in step. A resource is `{path, schema, ownerId, isPersisted,
- * isPinned}`; its entry is `{data, etag, updatedAt, error}`, where `error` is the last request's.
+ * isPinned, listPath}`; its entry is `{data, etag, updatedAt, error}`, where `error` is the last request's.
  */
-export function createResourceCache({ api, responseStore, swr, crashReporter }) {
+export function createResourceCache({ api, responseStore, crashReporter }) {
   const readsByKey = new Map();
   const requestsByKey = new Map();
   const observationsByKey = new Map();
-  const activity = createStore({ isIdle: true });
+  let swr = null;
 
-  const getEntry = (key) => swr.cache.get(key)?.data;
-  const setEntry = (key, entry) => swr.mutate(key, entry, { revalidate: false });
+  const getEntry = (key) => swr?.cache.get(key)?.data;
+  const setEntry = (key, entry) => swr?.mutate(key, entry, { revalidate: false });
   // A full or damaged disk costs the offline copy, not the screen.
   const reportStorageError = (error) => void crashReporter.captureException(error);
 
@@ -73,10 +71,8 @@ export function createResourceCache({ api, responseStore, swr, crashReporter }) 
         if (requestsByKey.get(key) !== request) return requestsByKey.get(key) ?? getEntry(key);
         requestsByKey.delete(key);
         return commitResult(resource, previous, result);
-      })
-      .finally(() => activity.setState({ isIdle: requestsByKey.size === 0 }));
+      });
     requestsByKey.set(key, request);
-    activity.setState({ isIdle: false });
     return request;
   }
 
@@ -89,15 +85,23 @@ export function createResourceCache({ api, responseStore, swr, crashReporter }) 
 
   function replaceEntries(matchesKey, getReplacement) {
     for (const key of [...requestsByKey.keys()].filter(matchesKey)) requestsByKey.delete(key);
-    for (const key of [...swr.cache.keys()].filter(matchesKey)) {
+    for (const key of [...(swr?.cache.keys() ?? [])].filter(matchesKey)) {
       setEntry(key, getEntry(key) && getReplacement(getEntry(key)));
     }
   }
 
   return {
-    activity,
+    hasPendingRequests: () => requestsByKey.size > 0,
     readEntry,
     revalidateEntry,
+
+    /** Returns the function that detaches it: swr throws on a write after its provider unmounts. */
+    attachSwr(swrConfig) {
+      swr = swrConfig;
+      return () => {
+        swr = null;
+      };
+    },
 
     /** Revalidates when the first observer arrives. Returns the function that ends the observation. */
     observeResource(resource, options) {

@@ -21,6 +21,17 @@ export function createResponseStore(database, maxByteCount = MAX_CACHE_BYTES) {
       [maxByteCount],
     );
 
+  async function readListItem({ ownerId, path, listPath, schema }) {
+    const id = path.split('/').at(-1);
+    const row = await database.getFirstAsync(
+      `SELECT body, updated_at FROM cached_responses
+       WHERE owner_id = ? AND instr(path || '?', ?) = 1 AND instr(body, ?) ORDER BY updated_at DESC`,
+      [ownerId, `${listPath}?`, id],
+    );
+    const { data } = schema.safeParse(parseJson(row?.body)?.items?.find((item) => item.id === id));
+    return data && { data, updatedAt: row.updated_at };
+  }
+
   return {
     deleteEntry,
 
@@ -30,7 +41,7 @@ export function createResponseStore(database, maxByteCount = MAX_CACHE_BYTES) {
         `SELECT body, etag, updated_at, is_invalidated FROM cached_responses WHERE ${ROW_CONDITION}`,
         [resource.ownerId, resource.path],
       );
-      if (!row) return undefined;
+      if (!row) return resource.listPath && readListItem(resource);
       const data = parseJson(row.body, resource.schema);
       if (data === undefined) return void (await deleteEntry(resource));
       const isInvalidated = Boolean(row.is_invalidated);

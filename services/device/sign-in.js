@@ -1,11 +1,23 @@
 import { AppleAuthenticationScope, signInAsync } from 'expo-apple-authentication';
-import { openAuthSessionAsync } from 'expo-web-browser';
+import { addEventListener } from 'expo-linking';
+import { dismissAuthSession, openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 
 /** Resolves to the address at which the system browser returned, or null if the user closed it. */
 async function openAuthSession(startUrl, returnUrl) {
-  const result = await openAuthSessionAsync(startUrl, returnUrl, { preferUniversalLinks: true });
-  return result.type === 'success' ? result.url : null;
+  let linkedUrl = null;
+  // Before iOS 17.4 the session cannot catch an HTTPS address, which arrives as a universal link.
+  const subscription = addEventListener('url', ({ url }) => {
+    if (Platform.OS !== 'ios' || !url.startsWith(returnUrl)) return;
+    linkedUrl = url;
+    dismissAuthSession();
+  });
+  try {
+    const result = await openAuthSessionAsync(startUrl, returnUrl, { preferUniversalLinks: true });
+    return result.type === 'success' ? result.url : linkedUrl;
+  } finally {
+    subscription.remove();
+  }
 }
 
 async function requestAppleCredentials(nonceHash) {

@@ -1,0 +1,24 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { BrowserView } from '../components/browser/BrowserView';
+import { EmptyState } from '../components/ui/EmptyState';
+import { Screen } from '../components/ui/Screen';
+import { useServices } from '../context/ServicesContext';
+import { getLinkTarget } from '../utils/link-policy';
+import { navigateBack } from '../utils/navigation';
+
+export default function BrowserScreen() {
+  const { t } = useTranslation();
+  const { url } = useLocalSearchParams();
+  const { trustedOrigins } = useServices().inAppBrowser;
+  if (getLinkTarget(url, trustedOrigins) === 'browser') {
+    return <BrowserView key={url} url={url} onClose={navigateBack} />;
+  }
+
+  const { eyebrow, screenTitle, ...texts } = t('browser.refused', { returnObjects: true });
+  return (
+    <Screen eyebrow={eyebrow} title={screenTitle}>
+      <EmptyState icon="lock-open" tone="warning" {...texts} />
+    </Screen>
+  );
+}

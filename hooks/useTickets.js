@@ -1,0 +1,4 @@
+import { TICKETS } from '../services/ticket-resources';
+import { useCachedResource } from './useCachedResource';
+
+export const useTickets = () => useCachedResource(TICKETS.path, TICKETS);
