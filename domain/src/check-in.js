@@ -2,7 +2,7 @@ import { base64urlnopad } from '@scure/base';
 import { z } from 'zod';
 import { idSchema, instantSchema } from './common-schemas.js';
 import { eventSummarySchema } from './events.js';
-import { getEventTag, verifyQrPayload } from './qr-payload.js';
+import { getEventTag, parseQrPayload } from './qr-payload.js';
 import { parseTicketCode, ticketSchema } from './tickets.js';
 
 /** Each result but `admitted` is also the `code` of a refusal by `POST /staff/check-ins`. */
@@ -76,6 +76,14 @@ const describeTicket = (ticket) => ({
 
 const describeRefusal = (result) => ({ result, ticketId: null, ticket: null });
 
+function verifyQrPayload({ publicKeys }, text, verifyEd25519) {
+  const payload = parseQrPayload(text);
+  const key = publicKeys.find(({ id }) => id === payload?.keyId);
+  if (!key) return null;
+  const publicKey = base64urlnopad.decode(key.publicKey);
+  return verifyEd25519(payload.signature, payload.message, publicKey) ? payload : null;
+}
+
 /**
  * Decides on a scanned or typed `text` without the server, as `{result, ticketId, ticket}`.
  * `manifest.tickets` must already show this door's own admissions as `used`. A signed ticket that
@@ -84,10 +92,7 @@ const describeRefusal = (result) => ({ result, ticketId: null, ticket: null });
  */
 export function checkInOffline(manifest, text, verifyEd25519) {
   const code = parseTicketCode(text);
-  const payload = verifyQrPayload(text, ({ keyId, message, signature }) => {
-    const key = manifest.publicKeys.find(({ id }) => id === keyId);
-    return Boolean(key) && verifyEd25519(signature, message, base64urlnopad.decode(key.publicKey));
-  });
+  const payload = verifyQrPayload(manifest, text, verifyEd25519);
   const ticket = manifest.tickets.find(
     (candidate) => candidate.code === code || candidate.id === payload?.ticketId,
   );

@@ -16,7 +16,13 @@ export const ORDER_STATUSES = ['pending', 'paid', 'failed', 'expired', 'refunded
 /** A `declined` attempt is still open: the buyer can try another card at the same address. */
 export const PAYMENT_STATUSES = ['pending', 'declined', 'succeeded', 'cancelled', 'expired'];
 export const REFUND_STATUSES = ['pending', 'succeeded', 'failed'];
-export const REFUND_REASONS = ['event_cancelled', 'staff', 'late_payment', 'duplicate_payment'];
+export const REFUND_REASONS = [
+  'event_cancelled',
+  'staff',
+  'late_payment',
+  'duplicate_payment',
+  'wrong_amount',
+];
 
 export const countTickets = (items) => items.reduce((count, { qty }) => count + qty, 0);
 

@@ -16,16 +16,17 @@ const decodeBytes = (text) => base32nopad.decode(text.replaceAll('8', 'Y').repla
 
 export const getEventTag = (eventId) => eventId.slice(0, 8);
 
-const buildSignedText = ({ ticketId, eventTag, keyId }) =>
-  `${ticketId}.${eventTag}.${encodeBytes(utf8.decode(keyId))}`;
-
 /** `signMessage(bytes)` returns the Ed25519 signature by the key `keyId`. */
 export function createQrPayload({ ticketId, eventId, keyId }, signMessage) {
-  const signedText = buildSignedText({ ticketId, eventTag: getEventTag(eventId), keyId });
+  const signedText = `${ticketId}.${getEventTag(eventId)}.${encodeBytes(utf8.decode(keyId))}`;
   return `${signedText}.${encodeBytes(signMessage(utf8.decode(signedText)))}`;
 }
 
-function parseQrPayload(text) {
+/**
+ * Splits a scanned `text` into `{ticketId, eventTag, keyId, message, signature}` and `qrPayload`,
+ * the payload as it was issued. Returns `null` for any other text. It verifies nothing.
+ */
+export function parseQrPayload(text) {
   const parts = text
     .trim()
     .toUpperCase()
@@ -33,26 +34,18 @@ function parseQrPayload(text) {
     .replaceAll('Ü', '-')
     .match(PAYLOAD_PARTS);
   if (!parts) return null;
+  const [ticketId, eventTag] = parts.slice(1, 3).map((part) => part.toLowerCase());
+  const signedText = `${ticketId}.${eventTag}.${parts[3]}`;
   try {
     return {
-      ticketId: parts[1].toLowerCase(),
-      eventTag: parts[2].toLowerCase(),
+      ticketId,
+      eventTag,
       keyId: utf8.encode(decodeBytes(parts[3])),
+      message: utf8.decode(signedText),
       signature: decodeBytes(parts[4]),
+      qrPayload: `${signedText}.${parts[4]}`,
     };
   } catch {
     return null;
   }
-}
-
-/**
- * `{ticketId, eventTag}` if `text` is a correctly signed payload, otherwise `null`.
- * `verifySignature({keyId, message, signature})` returns a boolean.
- */
-export function verifyQrPayload(text, verifySignature) {
-  const payload = parseQrPayload(text);
-  if (!payload) return null;
-  const { ticketId, eventTag, keyId, signature } = payload;
-  const message = utf8.decode(buildSignedText(payload));
-  return verifySignature({ keyId, message, signature }) ? { ticketId, eventTag } : null;
 }

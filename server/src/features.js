@@ -8,13 +8,17 @@ import { newsFeature } from './news/index.js';
 import { notificationsFeature } from './notifications/index.js';
 import { operationsFeature } from './operations/index.js';
 import { ordersFeature } from './orders/index.js';
+import { paymentsFeature } from './payments/index.js';
 import { placesFeature } from './places/index.js';
 import { profileFeature } from './profile/index.js';
 import { publicPagesFeature } from './public-pages/index.js';
+import { refundsFeature } from './refunds/index.js';
 import { reportsFeature } from './reports/index.js';
+import { salesFeature } from './sales/index.js';
 import { sessionsFeature } from './sessions/index.js';
 import { staffFeature } from './staff/index.js';
 import { surveysFeature } from './surveys/index.js';
+import { ticketsFeature } from './tickets/index.js';
 import { transportFeature } from './transport/index.js';
 
 /**
@@ -35,12 +39,16 @@ export const features = [
   notificationsFeature,
   operationsFeature,
   ordersFeature,
+  paymentsFeature,
   placesFeature,
   profileFeature,
   publicPagesFeature,
+  refundsFeature,
   reportsFeature,
+  salesFeature,
   sessionsFeature,
   staffFeature,
   surveysFeature,
+  ticketsFeature,
   transportFeature,
 ];

@@ -1,1 +1,3 @@
-export const checkInFeature = {};
+import { registerCheckInRoutes, registerDoorRoutes } from './staff-routes.js';
+
+export const checkInFeature = { staffRoutes: [registerDoorRoutes, registerCheckInRoutes] };

@@ -1,0 +1,46 @@
+import { idSchema } from '@kapualj/domain/common-schemas';
+import { parseQrPayload } from '@kapualj/domain/qr-payload';
+import { parseTicketCode } from '@kapualj/domain/tickets';
+import { buildSearchCondition, sql } from '../database/sql.js';
+import { assertFound } from '../http/api-error.js';
+import { BUYER_JSON, findRefunds } from '../refunds/refund-store.js';
+import { TICKET_COLUMNS } from '../tickets/ticket-store.js';
+import { ORDER_COLUMNS, queryOrderPage } from './order-store.js';
+
+const STAFF_ORDER_COLUMNS = sql`${ORDER_COLUMNS}, ${BUYER_JSON} AS buyer`;
+
+/** An exact identifier wins. A name such as `Hegedus2` may also have the form of a ticket code. */
+async function buildOrderSearchCondition({ database }, query) {
+  const match = await database.queryRow(sql`
+    SELECT id FROM orders WHERE id = ${idSchema.safeParse(query).data ?? null}
+    UNION ALL SELECT order_id FROM payments WHERE payment_ref = ${query}
+    UNION ALL SELECT order_id FROM tickets WHERE code = ${parseTicketCode(query)}
+    UNION ALL SELECT order_id FROM tickets WHERE id = ${parseQrPayload(query)?.ticketId ?? null}`);
+  return match
+    ? sql`id = ${match.id}`
+    : sql`user_id IN (SELECT id FROM users WHERE ${buildSearchCondition(sql`search_text`, query)})`;
+}
+
+export async function listStaffOrders(context, { q, eventId, ...selection }) {
+  const conditions = [
+    eventId && sql`event_id = ${eventId}`,
+    q && (await buildOrderSearchCondition(context, q)),
+  ];
+  return queryOrderPage(context, STAFF_ORDER_COLUMNS, { ...selection, conditions });
+}
+
+export async function getStaffOrder({ database }, id) {
+  const order = await database.queryRow(sql`
+    SELECT ${STAFF_ORDER_COLUMNS}, status = 'paid' AND voided_at IS NULL AS is_refundable
+    FROM orders WHERE id = ${id}`);
+  assertFound(order, 'order');
+  const [tickets, payments, refunds] = await Promise.all([
+    database.queryRows(
+      sql`SELECT ${TICKET_COLUMNS} FROM tickets WHERE order_id = ${id} ORDER BY code`,
+    ),
+    database.queryRows(sql`
+      SELECT * FROM payments WHERE order_id = ${id} AND payment_url IS NOT NULL ORDER BY created_at`),
+    findRefunds(database, sql`refunds.order_id = ${id}`),
+  ]);
+  return { ...order, tickets, payments, refunds };
+}

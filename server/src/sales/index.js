@@ -1,0 +1,3 @@
+import { registerSalesStaffRoutes } from './staff-routes.js';
+
+export const salesFeature = { staffRoutes: [registerSalesStaffRoutes] };
