@@ -48,10 +48,10 @@ function createFootprint({ width, depth, isTerraced, variant }) {
     return [createOutline(3, 3, 13 + variant * 7, Math.min(depth, 21 - variant * 8))];
   const right = width - 0.7;
   if (depth < 24) return [createOutline(0, 0, right, depth)];
-  if (width > 23 && variant > 0.3) {
+  if (width > 23 && variant > 0.2) {
     return [createOutline(0, 0, right, depth), createOutline(7, 12, right - 7, depth - 7)];
   }
-  return [pairValues([0, 0, right, 0, right, 13, 9, 13, 9, depth, 0, depth])];
+  return [pairValues([0, 0, right, 0, right, 15, 11, 15, 11, depth, 0, depth])];
 }
 
 function placeFrontage(grid, { line, detail }, side) {
@@ -62,13 +62,13 @@ function placeFrontage(grid, { line, detail }, side) {
     const distance = Math.hypot(...start);
     const isTerraced = distance < TERRACED_RADIUS;
     const variant = getNoise(...start, side);
-    const stepCount = Math.round((isTerraced ? 15 : 20 + distance / 160) + getNoise(...start) * 17);
+    const stepCount = Math.round((isTerraced ? 18 : 20 + distance / 160) + getNoise(...start) * 17);
     const end = points[index + stepCount];
     if (!end || distance > BUILT_RADIUS * Math.SQRT2) continue;
     const width = getPointDistance(start, end);
     const toPlane = createPlotTransform(start, end, side, SETBACKS[detail]);
     const samplePlot = (depth, step) => sampleBox([1.5, 1, width - 1.5, depth], step).map(toPlane);
-    const depth = (isTerraced ? [30 + variant * 14, 25, 13] : [21]).find((value) =>
+    const depth = (isTerraced ? [40 + variant * 16, 32, 25, 13] : [21]).find((value) =>
       [6, 1].every((step) => grid.areCellsFree(samplePlot(value, step))),
     );
     if (!depth) continue;

@@ -47,6 +47,9 @@ export const warpLine = (line) => densifyLine(line, 25).map(warpPoint);
 export const isInsideRing = (point, ring) =>
   isInsideBoundary(toPosition(point), { type: 'Polygon', coordinates: [ring] });
 
+export const isInsideBox = ([x, y], [west, south, east, north]) =>
+  x > west && x < east && y > south && y < north;
+
 export const expandBox = (box, margin) =>
   box.map((value, index) => value + (index < 2 ? -margin : margin));
 

@@ -1,6 +1,12 @@
-import { ruler } from '@kapualj/domain/geo';
 import { getPointDistance } from '../../scripts/map/geometry.js';
-import { densifyLine, expandBox, getNoise, isInsideRing, rotatePoint } from './plane-geometry.js';
+import {
+  densifyLine,
+  expandBox,
+  getNoise,
+  isInsideBox,
+  isInsideRing,
+  rotatePoint,
+} from './plane-geometry.js';
 import {
   BORDER,
   BRIDGE_STREET,
@@ -30,7 +36,7 @@ function getOffsetFromLine(point, line, axis) {
 
 function findQuarter(point) {
   if (point.some((value) => Math.abs(value) > PLAN_RADIUS)) return null;
-  if (OPEN_BOXES.some((box) => ruler.insideBBox(point, box))) return null;
+  if (OPEN_BOXES.some((box) => isInsideBox(point, box))) return null;
   if (point[0] < -720) return point[0] <= -1180 ? QUARTERS.westBank : null;
   const railwayOffset = getOffsetFromLine(point, RAILWAY, 0);
   if (railwayOffset > -80) return railwayOffset >= 70 ? QUARTERS.east : null;

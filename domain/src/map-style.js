@@ -3,7 +3,8 @@
 export const MAP_PALETTES = {
   light: {
     land: '#eef1f5',
-    campus: '#e9ebf3',
+    overviewLand: '#e4e8ef',
+    campus: '#e7e9f2',
     park: '#cfe8d2',
     pitch: '#bfe0c6',
     plaza: '#f8f9fb',
@@ -26,6 +27,7 @@ export const MAP_PALETTES = {
   },
   dark: {
     land: '#0f1218',
+    overviewLand: '#141922',
     campus: '#12151e',
     park: '#10281c',
     pitch: '#143323',

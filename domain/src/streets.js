@@ -1,3 +1,4 @@
+import { findNearest } from './find-nearest.js';
 import { ruler, toCoordinates, toPosition } from './geo.js';
 import { findClosestHouse } from './house-numbers.js';
 import { normalizeSearchText } from './search-text.js';
@@ -30,13 +31,16 @@ const expandToken = (token) => ABBREVIATIONS.get(token) ?? token;
 const splitTokens = (text) =>
   normalizeSearchText(text.slice(0, MAX_ADDRESS_LENGTH)).match(TOKEN_PATTERN) ?? [];
 
+/** Equal for all spellings of one address, such as "Fő u. 1" and "fő utca 1.". */
+export const getAddressTokens = (text) => splitTokens(text).map(expandToken);
+
 const lookupCache = new WeakMap();
 
 function getLookup(streets) {
   if (!lookupCache.has(streets)) {
     const entries = streets.map((street) => ({
       street,
-      tokens: splitTokens(street.name).map(expandToken),
+      tokens: getAddressTokens(street.name),
     }));
     const byName = new Map(entries.map(({ street, tokens }) => [tokens.join(''), street]));
     // A name without its type ("Hársfa") maps to null when several streets share it.
@@ -130,15 +134,6 @@ export function getDistanceToLines(lines, coordinates) {
     }
   }
   return distance;
-}
-
-function findNearest(items, getDistance, maxDistance) {
-  let nearest = { item: null, distance: maxDistance };
-  for (const item of items) {
-    const distance = getDistance(item);
-    if (distance < nearest.distance) nearest = { item, distance };
-  }
-  return nearest;
 }
 
 /** The approximate address of `position`, or null when no street is near. */
