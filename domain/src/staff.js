@@ -3,6 +3,7 @@ import { createTextSchema, idSchema, instantSchema, versionSchema } from './comm
 import { STAFF_ROLES } from './staff-roles.js';
 
 export const MIN_PASSWORD_LENGTH = 12;
+export const SIGN_IN_LOCK_MINUTES = 15;
 // Long enough for a link handed over on Friday to be opened on Monday.
 export const SETUP_LINK_LIFETIME_HOURS = 72;
 

@@ -1,4 +1,5 @@
 import { MAX_IMAGE_BYTES, MAX_IMAGE_PIXELS, MAX_IMPORT_BYTES } from '@kapualj/domain/limits';
+import { SIGN_IN_LOCK_MINUTES } from '@kapualj/domain/staff';
 
 const UNKNOWN_ERROR_MESSAGE =
   'Váratlan hiba történt. Próbálja újra, és ha megismétlődik, szóljon az üzemeltetőnek.';
@@ -23,6 +24,14 @@ registerErrorMessages({
   overloaded: UNAVAILABLE_MESSAGE,
   rate_limited: 'Túl sok kérés érkezett rövid idő alatt. Próbálja újra egy perc múlva.',
   unauthorized: 'A munkamenet lejárt. Jelentkezzen be újra.',
+  invalid_credentials:
+    'Az e-mail-cím, a jelszó vagy a kód hibás. Egy kód csak egyszer használható: várja meg a következőt.',
+  sign_in_throttled: `Túl sok volt a sikertelen belépés. Próbálja újra ${SIGN_IN_LOCK_MINUTES} perc múlva.`,
+  invalid_totp_format: 'A kód hat számjegyből áll.',
+  invalid_totp_code:
+    'A kód nem egyezik. Írja be az éppen látható kódot, és ellenőrizze a telefon óráját.',
+  invalid_setup_link:
+    'Ez a link lejárt, vagy már felhasználták. Kérjen újat egy adminisztrátortól.',
   forbidden: 'Ehhez nincs jogosultsága. Kérjen hozzáférést egy adminisztrátortól.',
   not_found: 'Ez a tétel nem található. Lehet, hogy közben törölték.',
   feature_disabled: 'Ez a szolgáltatás ki van kapcsolva a beállításokban.',

@@ -9,6 +9,17 @@ export const STAFF_COOKIE_NAME = 'kapualj_staff';
 // One working day plus an evening event.
 const SESSION_LIFETIME_MS = 16 * HOUR_MS;
 
+export const getCookieOptions = ({ publicUrl }) => ({
+  path: '/staff',
+  httpOnly: true,
+  sameSite: 'strict',
+  secure: publicUrl.startsWith('https:'),
+  maxAge: SESSION_LIFETIME_MS / 1000,
+});
+
+const getSessionToken = ({ server, headers }) =>
+  server.parseCookie(headers.cookie ?? '')[STAFF_COOKIE_NAME];
+
 /** Returns the token for the session cookie. */
 export async function createStaffSession({ database, clock }, accountId) {
   const token = createToken();
@@ -19,16 +30,33 @@ export async function createStaffSession({ database, clock }, accountId) {
 }
 
 export async function findStaffAccount({ database, clock }, request) {
-  const token = request.server.parseCookie(request.headers.cookie ?? '')[STAFF_COOKIE_NAME];
+  const token = getSessionToken(request);
   if (!token) return undefined;
-  return database.queryRow(sql`
-    SELECT id, email, display_name, roles
-    FROM staff_sessions JOIN staff_accounts ON id = account_id
-    WHERE token_hash = ${hashToken(token)} AND expires_at > ${clock.now()} AND is_active`);
+  return database.queryRow(
+    sql`
+      SELECT id, email, display_name, roles
+      FROM staff_sessions JOIN staff_accounts ON id = account_id
+      WHERE token_hash = ${hashToken(token)} AND expires_at > ${clock.now()} AND is_active`,
+    { name: 'find_staff_account' },
+  );
 }
+
+export const deleteStaffSession = ({ database }, request) =>
+  database.execute(
+    sql`DELETE FROM staff_sessions WHERE token_hash = ${hashToken(getSessionToken(request))}`,
+  );
+
+export const deleteAccountSessions = (database, accountId) =>
+  database.execute(sql`DELETE FROM staff_sessions WHERE account_id = ${accountId}`);
 
 /** Another site cannot send a custom header without a CORS preflight, which `/staff` refuses. */
 export function assertSameSiteRequest({ method, headers }) {
-  if (['GET', 'HEAD'].includes(method) || headers['x-requested-with']) return;
-  throw new ApiError(403, 'cross_site_request', 'The X-Requested-With header is required');
+  if (['GET', 'HEAD'].includes(method)) return;
+  const { 'x-requested-with': requestedWith, 'sec-fetch-site': site = 'same-origin' } = headers;
+  if (requestedWith && site === 'same-origin') return;
+  throw new ApiError(
+    403,
+    'cross_site_request',
+    'A same-origin request with the X-Requested-With header is required',
+  );
 }
