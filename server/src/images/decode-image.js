@@ -1,27 +1,53 @@
+import { availableParallelism } from 'node:os';
 import { MAX_IMAGE_PIXELS } from '@kapualj/domain/limits';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { ApiError } from '../http/api-error.js';
+import { convertHeic } from './convert-heic.js';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
 
-/** Decodes an upload into a sharp pipeline: upright, within `maxSizePx`, without metadata. */
-export async function decodeImage(content, maxSizePx) {
-  try {
-    const { format, width, height } = await sharp(content, { limitInputPixels: false }).metadata();
-    if (!ACCEPTED_FORMATS.includes(format)) throw new Error(`Unsupported format ${format}`);
-    if (width * height > MAX_IMAGE_PIXELS) {
-      const detail = `The image exceeds the limit of ${MAX_IMAGE_PIXELS / 1e6} megapixels`;
-      throw new ApiError(413, 'image_too_large', detail);
-    }
-    const { data, info } = await sharp(content)
+// Leaves a core to the event loop, and half of libuv's four threads to compression and file access.
+const limitConcurrency = pLimit(availableParallelism() > 2 ? 2 : 1);
+
+// No upload is decoded twice, so libvips's cache would only hold memory and open files.
+sharp.cache(false);
+
+function rejectAsUnreadable() {
+  throw new ApiError(415, 'not_an_image', 'The file is not a JPEG, PNG, WebP, GIF or HEIC image');
+}
+
+/** Refuses an upload by its header alone, without waiting for a decoder. Returns its metadata. */
+export async function inspectImage(input) {
+  if (input.length === 0) rejectAsUnreadable();
+  const metadata = await sharp(input, { limitInputPixels: false })
+    .metadata()
+    .catch(rejectAsUnreadable);
+  if (!ACCEPTED_FORMATS.includes(metadata.format)) rejectAsUnreadable();
+  if (metadata.width * metadata.height > MAX_IMAGE_PIXELS) {
+    const detail = `The image exceeds the limit of ${MAX_IMAGE_PIXELS / 1e6} megapixels`;
+    throw new ApiError(413, 'image_too_large', detail);
+  }
+  return metadata;
+}
+
+/**
+ * Decodes `input`, a buffer or a file path, into a sharp pipeline: upright, within `maxSizePx` and
+ * without metadata. Resolves to `encodeImage(pipeline)`, which shares the concurrency limit.
+ */
+export async function decodeImage(input, maxSizePx, encodeImage = (pipeline) => pipeline) {
+  const { compression } = await inspectImage(input);
+  const source =
+    compression === 'hevc' ? await convertHeic(input, maxSizePx).catch(rejectAsUnreadable) : input;
+  return limitConcurrency(async () => {
+    // Some phones write JPEGs that decode correctly but with warnings.
+    const { data, info } = await sharp(source, { failOn: 'error' })
       .autoOrient()
       .resize(maxSizePx, maxSizePx, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: '#ffffff' })
       .raw()
-      .toBuffer({ resolveWithObject: true });
-    return sharp(data, { raw: info });
-  } catch (error) {
-    if (error instanceof ApiError) throw error;
-    throw new ApiError(415, 'not_an_image', 'The file is not a JPEG, PNG, WebP, GIF or HEIC image');
-  }
+      .toBuffer({ resolveWithObject: true })
+      .catch(rejectAsUnreadable);
+    return encodeImage(sharp(data, { raw: info }));
+  });
 }

@@ -1,0 +1,135 @@
+export const SAMPLE_REPLIES = {
+  Befogadás: 'Köszönjük a bejelentést! Munkatársunk három munkanapon belül megnézi a helyszínt.',
+  Elkészült: 'A hibát kijavítottuk. Köszönjük, hogy jelezte!',
+  Magánterület: 'A hiba magánterületen van, ezért a tulajdonost értesítettük róla.',
+  Továbbítva: 'A javítást megrendeltük az üzemeltetőtől. Jelentkezünk, amint elkészül.',
+};
+
+/**
+ * Oldest first. `reporter` and `followers` are indexes into TEST_RESIDENTS, and each of `changes` is
+ * `[hours after filing, status, note]`.
+ */
+export const SAMPLE_REPORTS = [
+  {
+    ageHours: 1130,
+    reporter: 1,
+    category: 'road',
+    address: 'Vasút utca 18',
+    description: 'Megsüllyedt a csatornafedél, éjjel minden autó nagyot csattan rajta.',
+    changes: [
+      [20, 'accepted'],
+      [190, 'resolved', SAMPLE_REPLIES.Elkészült],
+    ],
+  },
+  {
+    ageHours: 890,
+    reporter: 2,
+    category: 'road',
+    address: 'Iskola utca 7',
+    photoCount: 2,
+    followers: [1],
+    description: 'A fa gyökere felnyomta a járdát, babakocsival nem lehet átmenni rajta.',
+    internalNote: 'A gyökérvágáshoz kertészeti szakvélemény kell, megkértük.',
+    changes: [
+      [26, 'accepted'],
+      [300, 'in_progress', 'A járdaszakaszt a következő felújítási ütemben építjük át.'],
+    ],
+  },
+  {
+    ageHours: 610,
+    reporter: 2,
+    category: 'greenery',
+    address: 'Gesztenye sor 11',
+    photoCount: 1,
+    description: 'A vihar letört egy vastag ágat, a kerékpárút fölött lóg.',
+    changes: [
+      [2, 'in_progress'],
+      [7, 'resolved', 'Az ágat levágtuk és elszállítottuk.'],
+    ],
+  },
+  {
+    ageHours: 470,
+    reporter: 1,
+    category: 'other',
+    address: 'Rózsa utca 24',
+    description: 'Hetek óta csöpög az eresz a társasház belső udvarán.',
+    changes: [[22, 'rejected', SAMPLE_REPLIES.Magánterület]],
+  },
+  {
+    ageHours: 350,
+    reporter: 1,
+    category: 'waste',
+    address: 'Hajós utca 5',
+    description: 'Tele van az üveggyűjtő, a palackok a járdán állnak.',
+    changes: [[30, 'resolved', 'A gyűjtőt kiürítettük.']],
+  },
+  {
+    ageHours: 245,
+    reporter: 0,
+    category: 'lighting',
+    address: 'Kertész utca 9',
+    photoCount: 2,
+    description: 'Harmadik napja nem ég a lámpa a játszótér bejáratánál.',
+    changes: [
+      [14.4, 'accepted'],
+      [37.3, 'in_progress'],
+      [67.6, 'resolved', 'A lámpatestet kicseréltük. Köszönjük a jelzést!'],
+    ],
+  },
+  {
+    ageHours: 215,
+    reporter: 2,
+    category: 'other',
+    address: 'Duna sor 14',
+    photoCount: 1,
+    description: 'Két léc letört a sétány egyik padjáról, kiállnak a csavarok.',
+    changes: [[25, 'accepted', SAMPLE_REPLIES.Befogadás]],
+  },
+  {
+    ageHours: 125,
+    reporter: 1,
+    category: 'lighting',
+    address: 'Híd utca 21',
+    followers: [0, 2],
+    description: 'Villog a zebra fölötti lámpa, este alig látni a gyalogosokat.',
+    changes: [[18, 'in_progress', SAMPLE_REPLIES.Továbbítva]],
+  },
+  {
+    ageHours: 98,
+    reporter: 0,
+    category: 'waste',
+    address: 'Malom utca 16',
+    photoCount: 1,
+    description: 'Lerakott sitt és egy régi kanapé a sarkon.',
+    internalNote: 'A konténer csütörtök reggelre van megrendelve.',
+    changes: [
+      [3.2, 'accepted'],
+      [47.5, 'in_progress', 'Az elszállítást megrendeltük.'],
+    ],
+  },
+  {
+    ageHours: 50,
+    reporter: 1,
+    category: 'road',
+    address: 'Hársfa utca 12',
+    photoCount: 3,
+    description: 'Mély kátyú van a zebra előtt, esőben nem látszik.',
+    changes: [[21, 'accepted', SAMPLE_REPLIES.Befogadás]],
+  },
+  {
+    ageHours: 23,
+    reporter: 2,
+    category: 'road',
+    address: 'Hársfa utca 14',
+    description: 'Nagy gödör az úttesten a gyalogátkelőnél, majdnem elestem biciklivel.',
+    changes: [],
+  },
+  {
+    ageHours: 3,
+    reporter: 2,
+    category: 'greenery',
+    address: 'Akácfa utca 30',
+    description: 'A sövény belóg a járdára, és eltakarja az elsőbbségadás táblát.',
+    changes: [],
+  },
+];
