@@ -1,5 +1,4 @@
 import {
-  createListSchema,
   createPageQuerySchema,
   idParamsSchema,
   searchQuerySchema,
@@ -15,6 +14,7 @@ import {
   topicInputSchema,
 } from '@kapualj/domain/news';
 import { z } from 'zod';
+import { registerStaffResource } from '../staff/staff-resource.js';
 import {
   createNewsItem,
   deleteNewsItem,
@@ -24,7 +24,6 @@ import {
 } from './staff-news.js';
 import { createTopic, deleteTopic, getTopic, listTopics, renameTopic } from './topics.js';
 
-const config = { roles: ['editor'] };
 const searchSchema = createPageQuerySchema().extend({ q: searchQuerySchema.optional() });
 
 const RESOURCES = [
@@ -59,37 +58,6 @@ const RESOURCES = [
   },
 ];
 
-function registerResource(app, context, resource) {
-  const { path, params, querystring, body, listItemSchema, recordSchema } = resource;
-  const response = { 200: recordSchema };
-
-  app.get(
-    path,
-    { config, schema: { querystring, response: { 200: createListSchema(listItemSchema) } } },
-    (request) => resource.listRecords(context, request.query),
-  );
-
-  app.get(`${path}/:id`, { config, schema: { params, response } }, (request) =>
-    resource.getRecord(context, request.params.id),
-  );
-
-  app.post(
-    path,
-    { config, schema: { body, response: { 201: recordSchema } } },
-    async (request, reply) =>
-      reply.code(201).send(await resource.createRecord(context, request.body)),
-  );
-
-  app.put(`${path}/:id`, { config, schema: { params, body, response } }, (request) =>
-    resource.updateRecord(context, request.params.id, request.body),
-  );
-
-  app.delete(`${path}/:id`, { config, schema: { params } }, async (request, reply) => {
-    await resource.deleteRecord(context, request.params.id);
-    return reply.code(204).send();
-  });
-}
-
 export function registerNewsStaffRoutes(app, context) {
-  for (const resource of RESOURCES) registerResource(app, context, resource);
+  for (const resource of RESOURCES) registerStaffResource(app, context, resource);
 }

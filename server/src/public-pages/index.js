@@ -1,1 +1,4 @@
-export const publicPagesFeature = {};
+import { registerAppLinkRoutes } from './app-link-routes.js';
+import { registerPublicPageRoutes } from './routes.js';
+
+export const publicPagesFeature = { routes: [registerPublicPageRoutes, registerAppLinkRoutes] };
