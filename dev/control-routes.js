@@ -3,6 +3,7 @@ import { providerSchema } from '@kapualj/domain/users';
 import { z } from 'zod';
 import { advanceClock } from './due-jobs.js';
 import { createStaffHeaders } from './staff-headers.js';
+import { generateTotpCode } from './staff-logins.js';
 
 const idTokenRequestSchema = z.object({
   provider: providerSchema,
@@ -21,6 +22,8 @@ export function registerControlRoutes(app, mocks, getContext) {
     const { role } = z.object({ role: z.enum(STAFF_ROLES) }).parse(body);
     return { headers: (await createStaffHeaders(getContext(), [role])).headers };
   });
+
+  app.get('/staff-code', async () => generateTotpCode(getContext().clock));
 
   app.post('/clock', async ({ body }) => {
     const { advanceMinutes } = z.object({ advanceMinutes: z.number().nonnegative() }).parse(body);

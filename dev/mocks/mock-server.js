@@ -2,6 +2,7 @@ import cors from '@fastify/cors';
 import formbody from '@fastify/formbody';
 import Fastify from 'fastify';
 import { z } from 'zod';
+import { createAppLinkMock } from './app-link.js';
 import { createFaultInjector } from './faults.js';
 import { createIdentityMock } from './identity.js';
 import { createPaymentMock } from './payment.js';
@@ -17,6 +18,7 @@ import { createWeatherMock } from './weather.js';
 const MOCK_FACTORIES = {
   google: (options) => createIdentityMock('google', options),
   apple: (options) => createIdentityMock('apple', options),
+  app: createAppLinkMock,
   payment: createPaymentMock,
   weather: createWeatherMock,
   rates: createRatesMock,

@@ -89,7 +89,7 @@ describe('browser sign-in', () => {
       subject: 'teszt-edit',
     });
     expect(authorizationUrl.searchParams.get('prompt')).toBe('select_account');
-    expect(returnUrl).toBe(`${backend.url}/app/sign-in-return`);
+    expect(returnUrl).toBe(backend.context.settings.signInReturnUrl);
     const { body } = await backend.guest.post('/auth/social', {
       provider: 'google',
       idToken,
