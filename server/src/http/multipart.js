@@ -4,7 +4,8 @@ import { assertStorableText } from './text-guard.js';
 const MAX_FIELD_COUNT = 20;
 const MAX_FIELD_BYTES = 64 * 1024;
 
-async function readParts(request, { fileField, maxFileCount, maxFileBytes }) {
+async function readParts(request, options) {
+  const { fileField, maxFileCount, maxFileBytes, readFile = (part) => part.toBuffer() } = options;
   const fields = {};
   const files = [];
   const limits = { fileSize: maxFileBytes, fields: MAX_FIELD_COUNT, fieldSize: MAX_FIELD_BYTES };
@@ -20,7 +21,7 @@ async function readParts(request, { fileField, maxFileCount, maxFileBytes }) {
     } else if (files.length === maxFileCount) {
       throw createFieldError(fileField, `the limit is ${maxFileCount} files`, 'too_many_files');
     } else {
-      files.push({ fileName: part.filename, content: await part.toBuffer() });
+      files.push({ fileName: part.filename, content: await readFile(part) });
     }
   }
   return { fields, files };
@@ -28,7 +29,7 @@ async function readParts(request, { fileField, maxFileCount, maxFileBytes }) {
 
 /**
  * Reads a multipart body into `{fields, files: [{fileName, content}]}`. `fields` is parsed by
- * `options.fieldsSchema`, if given.
+ * `options.fieldsSchema`, if given. `content` is a Buffer, or the result of `options.readFile(part)`.
  */
 export async function readMultipartForm(request, options) {
   const { fileField, maxFileBytes, fieldsSchema } = options;
