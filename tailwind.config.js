@@ -8,7 +8,7 @@ const mapColors = (colors, createEntry) =>
 const createVariables = (colors) => mapColors(colors, (name, value) => [`--color-${name}`, value]);
 
 module.exports = {
-  content: [`${__dirname}/{app,components}/**/*.{js,jsx}`],
+  content: ['app', 'components'].map((directory) => `${__dirname}/${directory}/**/*.{js,jsx}`),
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {

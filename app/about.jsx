@@ -48,7 +48,7 @@ export default function AboutScreen() {
           key={name}
           icon={LEGAL_PAGE_ICONS[name]}
           label={t(`more.legal.pages.${name}`)}
-          onPress={() => router.push(`/legal/${name}`)}
+          onPress={() => router.navigate(`/legal/${name}`)}
         />
       ))}
       <Credits features={config.data?.features} />

@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { SignInPrompt } from '../components/session/SignInPrompt';
 import { AccountActionRows } from '../components/settings/AccountActionRows';
 import { AccountCard } from '../components/settings/AccountCard';
 import { DisplayNameEditor } from '../components/settings/DisplayNameEditor';
 import { ExpiredSessionBanner } from '../components/settings/ExpiredSessionBanner';
-import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
 import { useSession } from '../context/SessionContext';
 
@@ -33,11 +32,7 @@ export default function ProfileScreen() {
       {user ? (
         <Profile user={user} />
       ) : (
-        <EmptyState
-          icon="person"
-          title={t('more.profile.guestTitle')}
-          action={{ label: t('common.signIn'), onPress: () => router.push('/sign-in') }}
-        />
+        <SignInPrompt icon="person" title={t('more.profile.guestTitle')} />
       )}
     </Screen>
   );

@@ -7,9 +7,9 @@ import { useDialog } from '../context/DialogContext';
 import { useReportQueue } from '../context/ReportQueueContext';
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
-import { getErrorMessage } from '../utils/error-message';
 import { navigateBack } from '../utils/navigation';
 import { showToast } from '../utils/toast';
+import { useAction } from './useAction';
 
 const isTicketUsable = ({ status, event }) =>
   status === 'valid' && Date.parse(event.endsAt) > Date.now();
@@ -21,7 +21,7 @@ export function useAccountActions() {
   const session = useSession();
   const { showDialog } = useDialog();
   const { unsentCount } = useReportQueue();
-  const [pendingAction, setPendingAction] = useState(null);
+  const [actionName, setActionName] = useState(null);
 
   const createWarning = (key, count) => count > 0 && t(key, { count });
   const confirmAction = ({ paragraphs, ...options }) =>
@@ -75,11 +75,9 @@ export function useAccountActions() {
     },
   };
 
-  async function runAction(name) {
-    setPendingAction(name);
-    await actions[name]().catch((error) => showToast(getErrorMessage(error), { type: 'error' }));
-    setPendingAction(null);
-  }
-
-  return { pendingAction, runAction };
+  const { runAction, isPending, error } = useAction((name) => {
+    setActionName(name);
+    return actions[name]();
+  });
+  return { runAction, pendingAction: isPending ? actionName : null, error };
 }

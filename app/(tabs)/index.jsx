@@ -12,7 +12,6 @@ import { SurveyPrompt } from '../../components/surveys/SurveyPrompt';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { IconButton } from '../../components/ui/IconButton';
 import { ListScreen } from '../../components/ui/ListScreen';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { useSettings } from '../../context/SettingsContext';
@@ -43,16 +42,7 @@ export default function HomeScreen() {
         .join(' · ')}
       title={t('home.title')}
       accentIndex={WORDMARK_ACCENT_INDEX}
-      actions={
-        <>
-          <IconButton
-            icon="search-outline"
-            label={t('news.search.label')}
-            onPress={() => router.push('/news/search')}
-          />
-          <NotificationBell />
-        </>
-      }
+      actions={<NotificationBell />}
       resource={{ ...feed, refresh }}
       renderItem={(item) => <NewsCard item={item} />}
       empty={
@@ -89,7 +79,7 @@ export default function HomeScreen() {
           icon="megaphone"
           label={t('news.pinned', { title: pinnedItem.title })}
           message={pinnedItem.title}
-          onPress={() => router.push(`/news/${pinnedItem.id}`)}
+          onPress={() => router.navigate(`/news/${pinnedItem.id}`)}
         />
       )}
       <SurveyPrompt />

@@ -17,7 +17,7 @@ export default function MoreScreen() {
         user={user}
         title={user ? user.displayName || t('more.profile.unnamed') : t('common.signIn')}
         subtitle={t(user ? 'more.profile.open' : 'more.signInHint')}
-        onPress={() => router.push(user ? '/profile' : '/sign-in')}
+        onPress={() => router.navigate(user ? '/profile' : '/sign-in')}
       />
       <ExpiredSessionBanner />
       <SectionHeading>{t('more.services')}</SectionHeading>

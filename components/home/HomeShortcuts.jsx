@@ -11,7 +11,7 @@ export function HomeShortcuts({ config }) {
       label: t('home.shortcuts.transport'),
       icon: 'bus',
       tone: 'accent',
-      onPress: () => router.push('/transport'),
+      onPress: () => router.navigate('/transport'),
     },
     config?.links.parking && {
       label: t('home.shortcuts.parking'),
@@ -23,7 +23,7 @@ export function HomeShortcuts({ config }) {
       label: t('home.shortcuts.tickets'),
       icon: 'ticket',
       tone: 'purple',
-      onPress: () => router.push('/tickets'),
+      onPress: () => router.navigate('/tickets'),
     },
   ];
   return <ShortcutRow shortcuts={shortcuts.filter(Boolean)} />;

@@ -39,7 +39,7 @@ export function VersionGate({ routeName, children }) {
             variant="secondary"
             icon="ticket"
             label={t('more.tickets')}
-            onPress={() => router.push('/tickets')}
+            onPress={() => router.navigate('/tickets')}
           />
         </EmptyState>
       </View>

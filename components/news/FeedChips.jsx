@@ -11,6 +11,7 @@ export function FeedChips({ feedName, onChange }) {
       {NEWS_FEED_NAMES.map((name) => (
         <Chip
           key={name}
+          isFlexible
           label={t(`news.feeds.${name}`)}
           isSelected={name === feedName}
           onPress={() => onChange(name)}
@@ -19,7 +20,12 @@ export function FeedChips({ feedName, onChange }) {
       <Chip
         icon="options-outline"
         aria-label={t('news.topics.open')}
-        onPress={() => router.push('/topics')}
+        onPress={() => router.navigate('/topics')}
+      />
+      <Chip
+        icon="search"
+        aria-label={t('news.search.label')}
+        onPress={() => router.navigate('/news/search')}
       />
     </ChipRow>
   );

@@ -27,7 +27,7 @@ export function NewsCard({ item }) {
           className={isLargeText ? 'h-24' : 'my-3 mr-3 h-[88px] w-[88px] rounded-2xl'}
         />
       }
-      onPress={() => router.push(`/news/${item.id}`)}
+      onPress={() => router.navigate(`/news/${item.id}`)}
     >
       <Badge label={typeName} tone={tone} />
       <Text variant="label">{item.title}</Text>

@@ -1,16 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { useAccountActions } from '../../hooks/useAccountActions';
+import { getErrorMessage } from '../../utils/error-message';
+import { Banner } from '../ui/Banner';
 import { MenuRow } from '../ui/MenuRow';
 import { SectionHeading } from '../ui/SectionHeading';
 import { Spinner } from '../ui/Spinner';
 
 export function AccountActionRows() {
   const { t } = useTranslation();
-  const { pendingAction, runAction } = useAccountActions();
+  const { pendingAction, runAction, error } = useAccountActions();
   const getActionProps = (name) => ({
     'aria-busy': pendingAction === name,
     trailing: pendingAction === name ? <Spinner /> : undefined,
-    onPress: () => pendingAction ?? runAction(name),
+    onPress: () => runAction(name),
   });
   return (
     <>
@@ -34,6 +36,7 @@ export function AccountActionRows() {
         label={t('more.deletion.label')}
         {...getActionProps('deleteAccount')}
       />
+      {error && <Banner tone="danger" message={getErrorMessage(error)} />}
     </>
   );
 }

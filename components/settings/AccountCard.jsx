@@ -8,12 +8,7 @@ import { Avatar } from './Avatar';
 export function AccountCard({ user, title, subtitle, onPress }) {
   const { isLargeText } = useTheme();
   return (
-    <Card
-      accessible
-      className="flex-row items-center gap-3.5"
-      aria-label={onPress && `${title}, ${subtitle}`}
-      onPress={onPress}
-    >
+    <Card accessible className="flex-row items-center gap-3.5" onPress={onPress}>
       {!isLargeText && <Avatar name={user?.displayName} />}
       <View className="flex-1">
         <Text variant="label">{title}</Text>

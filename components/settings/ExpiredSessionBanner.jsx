@@ -7,5 +7,5 @@ export function ExpiredSessionBanner() {
   const { t } = useTranslation();
   const { isExpired } = useSession();
   if (!isExpired) return null;
-  return <Banner message={t('more.sessionExpired')} onPress={() => router.push('/sign-in')} />;
+  return <Banner message={t('more.sessionExpired')} onPress={() => router.navigate('/sign-in')} />;
 }

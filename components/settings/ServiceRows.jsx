@@ -24,7 +24,7 @@ export function ServiceRows() {
         icon="ticket"
         tone="purple"
         label={t('more.tickets')}
-        onPress={() => router.push('/tickets')}
+        onPress={() => router.navigate('/tickets')}
       />
       <SurveysMenuRow />
       {links

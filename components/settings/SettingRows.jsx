@@ -14,20 +14,20 @@ export function SettingRows() {
         icon="newspaper"
         label={t('more.topics')}
         value={topicCount > 0 ? t('more.topicCount', { count: topicCount }) : t('more.allTopics')}
-        onPress={() => router.push('/topics')}
+        onPress={() => router.navigate('/topics')}
       />
       <MenuRow
         icon="notifications"
         tone="warning"
         label={t('more.notifications')}
-        onPress={() => router.push('/settings/notifications')}
+        onPress={() => router.navigate('/settings/notifications')}
       />
       <MenuRow
         icon="moon"
         tone="purple"
         label={t('more.appearance.menu')}
         value={t(`more.appearance.themes.${settings.theme}`)}
-        onPress={() => router.push('/settings/appearance')}
+        onPress={() => router.navigate('/settings/appearance')}
       />
       <SwitchRow
         icon="leaf"
@@ -40,7 +40,7 @@ export function SettingRows() {
       <MenuRow
         icon="information-circle"
         label={t('more.about.menu')}
-        onPress={() => router.push('/about')}
+        onPress={() => router.navigate('/about')}
       />
     </>
   );

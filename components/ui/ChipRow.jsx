@@ -10,7 +10,7 @@ export function ChipRow({ isWrapped, children }) {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={{ flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_PADDING }}
-      contentContainerStyle={{ gap: 7, paddingHorizontal: SCREEN_PADDING }}
+      contentContainerStyle={{ flexGrow: 1, gap: 6, paddingHorizontal: SCREEN_PADDING }}
     >
       {children}
     </ScrollView>

@@ -18,16 +18,17 @@ export function DialogHost() {
   if (!activeDialog) return null;
 
   const { title, message, icon, confirmLabel, cancelLabel, isDestructive } = activeDialog;
-  const answerDialog = (isConfirmed) => setAnswer({ dialog: activeDialog, isConfirmed });
+  const isOpen = answer?.dialog !== activeDialog;
+  const answerDialog = (isConfirmed) => isOpen && setAnswer({ dialog: activeDialog, isConfirmed });
   return (
     <Overlay
       label={title}
-      isVisible={answer?.dialog !== activeDialog}
+      isVisible={isOpen}
       animationIn="fadeIn"
       animationOut="fadeOut"
       onClose={() => answerDialog(false)}
       onModalShow={() => focusElement(titleRef.current)}
-      onModalHide={() => activeDialog.closeDialog(answer.isConfirmed)}
+      onModalHide={() => activeDialog.closeDialog(Boolean(answer?.isConfirmed))}
       style={{ paddingHorizontal: SCREEN_PADDING, marginBottom: 40 }}
     >
       <View className="shrink overflow-hidden rounded-[28px] border border-border bg-raised">

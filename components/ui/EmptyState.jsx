@@ -24,7 +24,7 @@ export function EmptyState({
       >
         {title}
       </Text>
-      {message && (
+      {Boolean(message) && (
         <Text tone="muted" className="max-w-full text-center">
           {message}
         </Text>

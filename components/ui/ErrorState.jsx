@@ -3,9 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../utils/error-message';
 import { EmptyState } from './EmptyState';
 
-/** A failed load, with the next step that fits `error.code`. */
+// To the user, a link with a truncated id is a missing page, which no retry will find.
+const hasMalformedId = ({ problem }) => problem?.errors?.some(({ field }) => field === 'id');
+
+/** A failed load, with the next step that fits `error`. */
 export function ErrorState({ error, feature, onRetry, isRetrying }) {
   const { t } = useTranslation();
+  const code = hasMalformedId(error) ? 'not_found' : error.code;
   const statesByCode = {
     not_found: {
       icon: 'help-circle',
@@ -14,7 +18,7 @@ export function ErrorState({ error, feature, onRetry, isRetrying }) {
     },
     session_expired: {
       icon: 'person',
-      action: { label: t('common.signIn'), onPress: () => router.push('/sign-in') },
+      action: { label: t('common.signIn'), onPress: () => router.navigate('/sign-in') },
     },
   };
   return (
@@ -22,9 +26,9 @@ export function ErrorState({ error, feature, onRetry, isRetrying }) {
       icon="cloud-offline"
       tone="warning"
       title={t('common.loadFailed')}
-      message={getErrorMessage(error, feature)}
+      message={getErrorMessage({ code }, feature)}
       action={{ label: t('common.retry'), isLoading: isRetrying, onPress: () => onRetry() }}
-      {...statesByCode[error.code]}
+      {...statesByCode[code]}
     />
   );
 }

@@ -1,5 +1,5 @@
 import RenderHtml from '@native-html/render';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { useOpenLink } from '../../hooks/useOpenLink';
@@ -42,8 +42,10 @@ function createTagStyles(theme) {
     li: { marginBottom: 4, paddingLeft: 4 },
     h2: createHeadingStyle('heading'),
     h3: createHeadingStyle('label'),
-    h4: createHeadingStyle('label'),
-    b: BOLD_STYLE,
+    hr: { backgroundColor: theme.colors.border },
+    table: BLOCK_STYLE,
+    tr: { borderBottomWidth: 1, borderBottomColor: theme.colors.border, paddingVertical: 4 },
+    th: BOLD_STYLE,
     strong: BOLD_STYLE,
     a: { color: theme.colors.accent, textDecorationColor: theme.colors.accent },
     blockquote: {
@@ -58,7 +60,7 @@ function createTagStyles(theme) {
 }
 
 /** Renders `html` that the server has sanitised. Its images follow data saver. */
-export function HtmlBody({ html }) {
+export const HtmlBody = memo(function HtmlBody({ html }) {
   const theme = useTheme();
   const { width } = useWindowDimensions();
   const openLink = useOpenLink();
@@ -75,4 +77,4 @@ export function HtmlBody({ html }) {
       renderersProps={{ a: { onPress: (_event, url) => openLink(url) } }}
     />
   );
-}
+});

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -6,6 +7,7 @@ import { Touchable } from './Touchable';
 
 /** An icon tile beside a fact, such as a date or an address. With `onPress` it gains a chevron. */
 export function InfoRow({ icon, tone, title, subtitle, onPress, ...props }) {
+  const { isLargeText } = useTheme();
   const Container = onPress ? Touchable : View;
   const buttonProps = onPress && {
     onPress,
@@ -13,7 +15,7 @@ export function InfoRow({ icon, tone, title, subtitle, onPress, ...props }) {
   };
   return (
     <Container className="min-h-11 flex-row items-center gap-3" {...buttonProps} {...props}>
-      <IconTile icon={icon} tone={tone} />
+      {!isLargeText && <IconTile icon={icon} tone={tone} />}
       <View className="flex-1">
         <Text variant="label">{title}</Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}

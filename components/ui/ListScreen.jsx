@@ -1,5 +1,7 @@
 import { LegendList } from '@legendapp/list/react-native';
+import { useRef } from 'react';
 import { View } from 'react-native';
+import { useScrollToTopOnTabPress } from '../../hooks/useScrollToTopOnTabPress';
 import { SCREEN_GAP } from './layout';
 import { ResourceView } from './ResourceView';
 import { ScreenFrame } from './ScreenFrame';
@@ -21,10 +23,11 @@ export function ListScreen({
   estimatedItemSize = 112,
   empty,
   listFooter,
-  listRef,
   children,
   ...frameProps
 }) {
+  const listRef = useRef(null);
+  useScrollToTopOnTabPress((options) => listRef.current?.scrollToOffset({ offset: 0, ...options }));
   const isEmpty = items.length === 0 && (!resource || Boolean(resource.data));
 
   const renderBody = ({ header, scrollProps }) => (

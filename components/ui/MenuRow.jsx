@@ -10,29 +10,30 @@ import { Touchable } from './Touchable';
 /** A row that ends in a `value`, a `badge` text, a `trailing` element or else a chevron. */
 export function MenuRow({ label, description, icon, tone, value, badge, trailing, ...props }) {
   const { isLargeText } = useTheme();
-  const status = badge ? (
-    <Badge label={badge} tone={tone} />
-  ) : (
-    value && <Text variant="caption">{value}</Text>
-  );
+  const status =
+    trailing ??
+    (badge ? <Badge label={badge} tone={tone} /> : value && <Text variant="caption">{value}</Text>);
   return (
     <Touchable
-      aria-label={[label, badge ?? value, description].filter(Boolean).join(', ')}
+      aria-label={[label, description, badge ?? value].filter(Boolean).join(', ')}
       className="min-h-[62px] flex-row items-center gap-3.5 rounded-[18px] border border-border bg-card px-3.5 py-2.5"
       {...props}
     >
       {icon && !isLargeText && <IconTile icon={icon} tone={tone} />}
       <View className="flex-1 gap-0.5">
         <Slanted>
-          <Text variant="button" style={{ letterSpacing: 0 }}>
+          {/* Large capitals would break most Hungarian labels in mid-word. */}
+          <Text
+            variant="button"
+            style={[{ letterSpacing: 0 }, isLargeText && { textTransform: 'none' }]}
+          >
             {label}
           </Text>
         </Slanted>
-        {description && <Text variant="caption">{description}</Text>}
-        {isLargeText && status}
+        {description ? <Text variant="caption">{description}</Text> : null}
+        {isLargeText && status ? <View className="mt-1">{status}</View> : null}
       </View>
-      {!isLargeText && status}
-      {trailing ?? (!status && <Icon name="chevron-forward" size={16} tone="muted" />)}
+      {status ? !isLargeText && status : <Icon name="chevron-forward" size={16} tone="muted" />}
     </Touchable>
   );
 }

@@ -1,4 +1,6 @@
+import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useScrollToTopOnTabPress } from '../../hooks/useScrollToTopOnTabPress';
 import { SCREEN_GAP } from './layout';
 import { ScreenFrame } from './ScreenFrame';
 
@@ -12,11 +14,15 @@ import { ScreenFrame } from './ScreenFrame';
  * - `resource` adds pull to refresh.
  */
 export function Screen({ isScrollable = true, scrollRef, children, ...frameProps }) {
+  const ownRef = useRef(null);
+  const ref = scrollRef ?? ownRef;
+  useScrollToTopOnTabPress((options) => ref.current?.scrollTo({ y: 0, ...options }));
+
   function renderBody({ header, scrollProps }) {
     const contentStyle = { ...scrollProps.contentContainerStyle, gap: SCREEN_GAP };
     const Body = isScrollable ? ScrollView : View;
     const bodyProps = isScrollable
-      ? { ...scrollProps, ref: scrollRef, tabIndex: 0, contentContainerStyle: contentStyle }
+      ? { ...scrollProps, ref, tabIndex: 0, contentContainerStyle: contentStyle }
       : { style: { ...contentStyle, flex: 1 } };
     return (
       <Body {...bodyProps}>

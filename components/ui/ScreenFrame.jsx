@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, RefreshControl, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { BackButton } from './BackButton';
@@ -7,7 +7,9 @@ import { SCREEN_GAP, SCREEN_PADDING, useBottomInset, useIsTabScreen } from './la
 import { ScreenHeader } from './ScreenHeader';
 
 const VERTICAL_PADDING = 14;
-const HORIZONTAL_PADDING_STYLE = { paddingHorizontal: SCREEN_PADDING };
+// In a browser LegendList renders plain DOM, which knows no React Native shorthand or prop.
+const HORIZONTAL_PADDING_STYLE = { paddingLeft: SCREEN_PADDING, paddingRight: SCREEN_PADDING };
+const KEYBOARD_PROPS = Platform.select({ native: { keyboardShouldPersistTaps: 'handled' } });
 
 /**
  * What Screen and ListScreen share. `renderBody({ header, scrollProps })` returns the scrolling
@@ -31,7 +33,7 @@ export function ScreenFrame({ hero, toolbar, footer, resource, renderBody, ...he
     !isHeaderFixed && titleHeader
   );
   const scrollProps = {
-    keyboardShouldPersistTaps: 'handled',
+    ...KEYBOARD_PROPS,
     contentContainerStyle: {
       ...HORIZONTAL_PADDING_STYLE,
       paddingTop: hero || (titleHeader && isHeaderFixed) ? 0 : VERTICAL_PADDING,

@@ -11,7 +11,7 @@ export function ScreenHeader({ eyebrow, title, accentIndex, actions, onBack }) {
   const isTabScreen = useIsTabScreen();
   const splitIndex = accentIndex ?? title.lastIndexOf(' ') + 1;
   const variant = isTabScreen ? 'screenTitle' : 'stackTitle';
-  const isStacked = isLargeText && (!isTabScreen || Boolean(actions));
+  const isStacked = isLargeText && !isTabScreen;
 
   const heading = (
     <View className={isStacked ? '' : 'flex-1'}>

@@ -11,7 +11,7 @@ export function SearchField({ label, value, onChangeText, className = '', ...pro
   const { t } = useTranslation();
   return (
     <View
-      className={`min-h-12 flex-row items-center gap-2 rounded-2xl border border-border bg-raised pl-4 ${className}`}
+      className={`min-h-12 flex-row items-center gap-2 rounded-2xl border border-border bg-raised pl-4 web:focus-within:border-primary ${className}`}
     >
       <Icon name="search" size={18} tone="muted" />
       <TextInput
@@ -24,7 +24,7 @@ export function SearchField({ label, value, onChangeText, className = '', ...pro
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
-        className="min-h-11 min-w-0 flex-1 py-2"
+        className="min-h-11 min-w-0 flex-1 py-2 web:outline-none"
         {...props}
       />
       {value ? (

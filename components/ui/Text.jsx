@@ -7,11 +7,13 @@ import { getTextProps } from './typography';
  * 'regular', 'medium' and 'bold'. `className` is for layout only.
  */
 export function Text({ variant, tone, weight, isHeading, className = '', style, ...props }) {
-  const textProps = getTextProps(useTheme(), { variant, tone, weight });
+  const theme = useTheme();
+  const textProps = getTextProps(theme, { variant, tone, weight });
   return (
     <NativeText
       {...(isHeading && { role: 'heading', 'aria-level': 2 })}
       className={`shrink ${className}`}
+      android_hyphenationFrequency={theme.isLargeText ? 'normal' : 'none'}
       maxFontSizeMultiplier={textProps.maxFontSizeMultiplier}
       style={[textProps.style, style]}
       {...props}

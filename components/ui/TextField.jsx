@@ -17,6 +17,8 @@ export function TextField({ label, isLabelHidden, hint, error, ...props }) {
         aria-invalid={Boolean(error)}
         aria-describedby={error ? errorId : undefined}
         accessibilityHint={error || hint}
+        // iOS scrolls a multi-line input clear of the keyboard only if the input itself cannot scroll.
+        scrollEnabled={!props.multiline}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         className={`rounded-2xl border bg-card px-4 py-3 ${heightClass} ${borderClass}`}
         {...props}
