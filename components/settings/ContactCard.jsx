@@ -1,17 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { getPhoneUrl } from '../../utils/phone-url';
 import { Card } from '../ui/Card';
 import { InfoRow } from '../ui/InfoRow';
 import { SectionHeading } from '../ui/SectionHeading';
 
 const CONTACT_FIELDS = [
   { name: 'address', icon: 'location', tone: 'success' },
-  {
-    name: 'phone',
-    icon: 'call',
-    tone: 'accent',
-    getUrl: (phone) => `tel:${phone.replace(/[^+\d]/g, '')}`,
-  },
+  { name: 'phone', icon: 'call', tone: 'accent', getUrl: getPhoneUrl },
   { name: 'email', icon: 'mail', tone: 'warning', getUrl: (email) => `mailto:${email}` },
   { name: 'web', icon: 'globe', tone: 'purple', getUrl: (url) => url },
 ];
