@@ -38,8 +38,8 @@ function FormColumns({ aside, children }) {
 
 /**
  * The create and edit page of the enclosing resource. `deleteWarning` is the text of the delete
- * confirmation, without which there is no delete button. A save returns to the list unless `onSaved`
- * is given. Other props are those of `StaffForm`.
+ * confirmation, or a function of the record; without a text there is no delete button. A save returns
+ * to the list unless `onSaved` is given. Other props are those of `StaffForm`.
  */
 export function RecordForm({
   eyebrow,
@@ -73,7 +73,9 @@ export function RecordForm({
     await navigate(listPath, SKIP_LEAVE_WARNING);
   }
 
-  const deleteButton = id && deleteWarning && (
+  const warning =
+    query.data && (typeof deleteWarning === 'function' ? deleteWarning(query.data) : deleteWarning);
+  const deleteButton = warning && (
     <ConfirmButton
       label="Törlés"
       icon={DeleteIcon}
@@ -83,7 +85,7 @@ export function RecordForm({
       isDestructive
       onConfirm={deleteRecord}
     >
-      {deleteWarning}
+      {warning}
     </ConfirmButton>
   );
 

@@ -41,5 +41,6 @@ registerErrorMessages({
   file_too_large: `A fájl túl nagy. Kép legfeljebb ${formatMegabytes(MAX_IMAGE_BYTES)}, más fájl legfeljebb ${formatMegabytes(MAX_IMPORT_BYTES)} lehet.`,
   image_too_large: `A kép túl nagy. Legfeljebb ${formatMegabytes(MAX_IMAGE_BYTES)} és ${MAX_IMAGE_PIXELS / 1e6} megapixel lehet.`,
   not_an_image: 'Ez a fájl nem kép. JPEG, PNG, WebP, GIF vagy HEIC képet válasszon.',
+  end_before_start: 'A befejezés legyen később, mint a kezdés.',
   year_out_of_range: 'Az évszám 2000 és 2199 között lehet.',
 });

@@ -1,26 +1,17 @@
 import { formatInstant } from '@kapualj/domain/format';
-import { Suspense, useState } from 'react';
-import { getAllowedFeatures } from '../features.js';
-import { useAccount } from '../session/session-store.js';
+import { useState } from 'react';
 import { CardGrid } from '../ui/DashboardCard.jsx';
 import { Page } from '../ui/Page.jsx';
-
-const renderComponents = (components) =>
-  components.map((Component, index) => (
-    <Suspense key={index}>
-      <Component />
-    </Suspense>
-  ));
+import { FeatureSlot } from './FeatureSlot.jsx';
 
 export function Dashboard() {
-  const features = getAllowedFeatures(useAccount());
   const [openedAt] = useState(Date.now);
   return (
     <Page eyebrow={formatInstant(openedAt, 'yyyy. MMMM d., EEEE')} title="Mai teendők">
       <CardGrid>
-        {renderComponents(features.flatMap(({ dashboardCards = [] }) => dashboardCards))}
+        <FeatureSlot name="dashboardCards" />
       </CardGrid>
-      {renderComponents(features.flatMap(({ dashboardPanels = [] }) => dashboardPanels))}
+      <FeatureSlot name="dashboardPanels" />
     </Page>
   );
 }

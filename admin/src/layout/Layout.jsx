@@ -4,6 +4,7 @@ import { Suspense, useState } from 'react';
 import { SkipNavigationButton } from 'react-admin';
 import { LoadingState } from '../ui/QueryState.jsx';
 import { Wordmark } from '../ui/Wordmark.jsx';
+import { FeatureSlot } from './FeatureSlot.jsx';
 import { Sidebar } from './Sidebar.jsx';
 
 function CompactHeader() {
@@ -46,6 +47,7 @@ export function Layout({ children }) {
         sx={{ flex: 1, minWidth: 0, maxWidth: 1320, mx: 'auto', p: { xs: 2, md: 4 }, outline: 0 }}
       >
         <Suspense fallback={<LoadingState />}>{children}</Suspense>
+        <FeatureSlot name="notices" />
       </Box>
     </Box>
   );

@@ -1,35 +1,25 @@
 import { hasAnyRole } from '@kapualj/domain/staff-roles';
 import { useSyncExternalStore } from 'react';
+import { createStore } from '../api/create-store.js';
 
 // `account` is `undefined` until the server has been asked, and `null` for a guest.
-let session = { account: undefined, isExpired: false };
-const listeners = new Set();
+const store = createStore({ account: undefined, isExpired: false });
 
-function subscribeToSession(listener) {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
-
-function updateSession(changes) {
-  session = { ...session, ...changes };
-  for (const listener of listeners) listener();
-}
-
-export const setAccount = (account) => updateSession({ account, isExpired: false });
+export const setAccount = (account) => store.setState({ account, isExpired: false });
 
 /** Marks the session as expired, which opens the sign-in dialog, and resolves after a sign-in. */
 export function waitForSignIn() {
-  updateSession({ isExpired: true });
+  store.setState({ isExpired: true });
   return new Promise((resolve) => {
-    const unsubscribe = subscribeToSession(() => {
-      if (session.isExpired) return;
-      unsubscribe();
+    const removeListener = store.addListener(() => {
+      if (store.getState().isExpired) return;
+      removeListener();
       resolve();
     });
   });
 }
 
-export const useSession = () => useSyncExternalStore(subscribeToSession, () => session);
+export const useSession = () => useSyncExternalStore(store.addListener, store.getState);
 
 export const useAccount = () => useSession().account;
 

@@ -10,6 +10,9 @@ export const CardGrid = styled('div')({
   '&:empty': { display: 'none' },
 });
 
+/** The number of items on a list's first page, marked if more follow. */
+export const formatItemCount = ({ items, nextCursor }) => `${items.length}${nextCursor ? '+' : ''}`;
+
 /** One figure, which links to `path` if given. It is loading while `value` is `undefined`. */
 export function DashboardCard({ title, icon, value, caption, path, tone, error }) {
   const content = (

@@ -1,13 +1,13 @@
 import { Box, Typography } from '@mui/material';
 
 /** Labelled values. An item that is falsy or has no value is left out. */
-export function DetailList({ items }) {
+export function DetailList({ items, minColumnWidth = 200 }) {
   return (
     <Box
       component="dl"
       sx={{
         display: 'grid',
-        gridTemplateColumns: 'repeat(auto-fill, minmax(200px, 1fr))',
+        gridTemplateColumns: `repeat(auto-fill, minmax(min(${minColumnWidth}px, 100%), 1fr))`,
         gap: 2,
         m: 0,
       }}

@@ -47,11 +47,11 @@ function RecordRow({ record, columns, path }) {
 
 /**
  * A column is `{label, render(record), align, isSecondary}`; a narrow screen hides the secondary
- * ones. With `getPath(record)`, a row opens that path.
+ * ones. With `getPath(record)`, a row opens that path. `isFlush` aligns it with a section's title.
  */
-export function RecordTable({ columns, records, getPath }) {
+export function RecordTable({ columns, records, getPath, isFlush }) {
   return (
-    <TableContainer>
+    <TableContainer sx={isFlush ? { mx: -2, width: 'auto' } : undefined}>
       <Table>
         <TableHead>
           <TableRow>

@@ -14,8 +14,6 @@ import { ErrorState, LoadingState } from './QueryState.jsx';
 import { RecordTable } from './RecordTable.jsx';
 
 const PAGE_SIZE = 25;
-// The page shows a failure in place, so react-admin's toast is switched off.
-const QUERY_OPTIONS = { onError() {} };
 
 function ListError() {
   const { error, refetch } = useListContext();
@@ -85,7 +83,8 @@ export function ResourceList(props) {
       resource={resource}
       perPage={PAGE_SIZE}
       filterDefaultValues={props.filterDefaultValues}
-      queryOptions={QUERY_OPTIONS}
+      // The page shows a failure in place, so react-admin's toast is switched off.
+      queryOptions={{ onError() {}, refetchInterval: props.refetchInterval }}
       // A search can hold a resident's name, which must not stay in the browser's storage.
       storeKey={false}
     >

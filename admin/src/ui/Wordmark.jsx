@@ -1,9 +1,10 @@
 import { Box, Stack, Typography } from '@mui/material';
+import markUrl from './mark.svg';
 
 export function Wordmark() {
   return (
     <Stack direction="row" spacing={1.5} sx={{ alignItems: 'center' }}>
-      <img src={`${import.meta.env.BASE_URL}favicon.svg`} alt="" width={40} height={40} />
+      <img src={markUrl} alt="" width={40} height={40} />
       <div>
         <Box
           sx={{
