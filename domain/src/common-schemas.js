@@ -5,8 +5,13 @@ export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 export const topicIdSchema = z.string().regex(/^[a-z0-9_-]{1,60}$/);
 
-/** An ISO 8601 instant. Input may carry an offset; the server always answers in UTC. */
-export const instantSchema = z.iso.datetime({ offset: true }).regex(/^2[01]/, 'year_out_of_range');
+const normalizeInstant = (text) => (/\.\d{3}Z$/.test(text) ? text : new Date(text).toISOString());
+
+/** An ISO 8601 instant with any offset, normalised to UTC with milliseconds. */
+export const instantSchema = z.iso
+  .datetime({ offset: true, abort: true })
+  .overwrite(normalizeInstant)
+  .regex(/^2[01]/, 'year_out_of_range');
 
 /** A Budapest calendar day, such as `2027-03-28`. */
 export const calendarDateSchema = z.iso.date().regex(/^2[01]/, 'year_out_of_range');

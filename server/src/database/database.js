@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import pg from 'pg';
 import QueryStream from 'pg-query-stream';
 import { StartupError } from '../settings.js';
@@ -70,9 +71,11 @@ export function createPool(connectionString, size, logger) {
 
 async function runTransaction(pool, callback) {
   const client = await pool.connect();
-  // A nested call joins the open transaction.
+  // A connection runs one query at a time, also when the callback starts several.
+  const runSerially = pLimit(1);
   const transaction = {
-    ...createQueryMethods(client),
+    ...createQueryMethods({ query: (config) => runSerially(() => client.query(config)) }),
+    // A nested call joins the open transaction.
     runInTransaction: (nestedCallback) => nestedCallback(transaction),
   };
   let rollbackError;
@@ -82,7 +85,7 @@ async function runTransaction(pool, callback) {
     await client.query('COMMIT');
     return result;
   } catch (error) {
-    await client.query('ROLLBACK').catch((cause) => (rollbackError = cause));
+    await runSerially(() => client.query('ROLLBACK')).catch((cause) => (rollbackError = cause));
     throw error;
   } finally {
     client.release(rollbackError);

@@ -15,8 +15,11 @@ export async function createLoadSheddingHook(app, { settings, database }) {
     pressureHandler: () => {},
   });
   return async function shedLoad(request) {
+    // The delay is Infinity for an interval without samples, as happens at start-up.
+    const { eventLoopDelay } = app.memoryUsage();
     const isOverloaded =
-      app.isUnderPressure() || database.pool.waitingCount >= settings.maxQueuedQueries;
+      (Number.isFinite(eventLoopDelay) && eventLoopDelay > settings.maxEventLoopDelayMs) ||
+      database.pool.waitingCount >= settings.maxQueuedQueries;
     if (isOverloaded && !request.routeOptions.config.isProbe) {
       throw new ApiError(503, 'overloaded', 'The server is overloaded');
     }
