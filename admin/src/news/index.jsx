@@ -1,1 +1,16 @@
-export const newsFeature = { roles: [] };
+import NewsIcon from '@mui/icons-material/NewspaperRounded';
+import { loadLazily } from '../ui/load-lazily.js';
+
+const NewsList = loadLazily(() => import('./NewsList.jsx'), 'NewsList');
+const NewsForm = loadLazily(() => import('./NewsForm.jsx'), 'NewsForm');
+
+export const newsFeature = {
+  roles: ['editor'],
+  menuItems: [{ label: 'Hírek', path: '/news', icon: NewsIcon }],
+  resources: [{ name: 'news', list: NewsList, create: NewsForm, edit: NewsForm }],
+  errorMessages: {
+    line_too_short: 'Jelöljön ki legalább két pontot a térképen.',
+    ends_before_start: 'A lezárás vége legyen későbbi a kezdeténél.',
+    unknown_topic: 'Az egyik témát időközben törölték. Vegye le a hírről.',
+  },
+};
