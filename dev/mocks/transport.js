@@ -8,12 +8,23 @@ import { createSampleLines } from './transport/sample-lines.js';
 const API_KEY = 'mock-transport-key';
 const BASE_PATH = '/otp/api/where';
 const RECORDED_OPERATION = 'arrivals-and-departures-for-stop';
+const OPERATION_NAMES = [
+  RECORDED_OPERATION,
+  'stops-for-location',
+  'search',
+  'alert-search',
+  'trip-details',
+];
+
+const loadLines = async ({ mapDirectory, realDataDirectory }) =>
+  realDataDirectory
+    ? loadRealLines(realDataDirectory)
+    : createSampleLines((await loadDistrictMap(mapDirectory)).streets);
 
 /** BKK FUTÁR, with a timetable and vehicle positions that are functions of the clock. */
-export async function createTransportMock({ clock, getBaseUrl, mapDirectory, realDataDirectory }) {
-  const lines = realDataDirectory
-    ? await loadRealLines(realDataDirectory)
-    : createSampleLines((await loadDistrictMap(mapDirectory)).streets);
+export function createTransportMock({ clock, getBaseUrl, ...directories }) {
+  // Built on the first request, because most test backends never get one.
+  let operationsPromise;
   const fixedResponses = new Map();
   const lastQueries = new Map();
 
@@ -32,11 +43,13 @@ export async function createTransportMock({ clock, getBaseUrl, mapDirectory, rea
     },
 
     registerRoutes(app) {
-      for (const [name, runOperation] of Object.entries(createOperations(lines))) {
+      for (const name of OPERATION_NAMES) {
         app.get(`${BASE_PATH}/${name}`, async ({ query }, reply) => {
           if (query.key !== API_KEY) return reply.code(401).send('Invalid API key');
           lastQueries.set(name, query);
           if (fixedResponses.get(name)) return fixedResponses.get(name);
+          operationsPromise ??= loadLines(directories).then(createOperations);
+          const runOperation = (await operationsPromise)[name];
           const currentTime = clock.now().getTime();
           const data = runOperation(query, Math.floor(currentTime / 1000));
           const [code, status] = data ? [200, 'OK'] : [404, 'NOT_FOUND'];

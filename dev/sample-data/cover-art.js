@@ -2,21 +2,22 @@ import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import { GRADIENTS } from '@kapualj/domain/design-tokens';
 import { buildInsertValues, sql } from '@kapualj/server/database/sql';
 import { getImageUrls } from '@kapualj/server/images/image-store';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 
 const ICON_DIRECTORY = path.join(createRequire(import.meta.url).resolve('ionicons'), '../svg');
 
+// Covers render in parallel, but the seed's transaction runs one query at a time.
+const limitQuery = pLimit(1);
+
 export const COVER_PALETTES = {
-  purple: ['#a855f7', '#312e81'],
-  orange: ['#f97316', '#b91c1c'],
+  ...GRADIENTS,
   amber: ['#f59e0b', '#be123c'],
-  green: ['#22c55e', '#0f766e'],
-  blue: ['#38bdf8', '#4338ca'],
   cyan: ['#06b6d4', '#1d4ed8'],
   pink: ['#ec4899', '#6b21a8'],
-  slate: ['#64748b', '#0f172a'],
 };
 
 /** A gradient with the gateway arch, and an Ionicons glyph that survives a crop to a square. */
@@ -52,8 +53,10 @@ export async function storeCoverArt({ database, settings, clock }, iconName, pal
     thumbnailContent: content,
     createdAt: clock.now(),
   };
-  const { id } = await database.queryRow(sql`
+  const { id } = await limitQuery(() =>
+    database.queryRow(sql`
     INSERT INTO images ${buildInsertValues(row)}
-    ON CONFLICT (checksum) DO UPDATE SET created_at = excluded.created_at RETURNING id`);
+    ON CONFLICT (checksum) DO UPDATE SET created_at = excluded.created_at RETURNING id`),
+  );
   return { imageId: id, ...getImageUrls(settings, id) };
 }

@@ -21,9 +21,8 @@ async function fetchRates({ gateways }) {
 /** Fetches the weather and the rates if they are due. Requests read only what this has stored. */
 export async function refreshDailyInfo(context) {
   const features = await getEnabledFeatures(context);
-
-  async function refreshValue(key, fetchValue) {
-    if (!features[key]) return;
+  for (const [key, fetchValue] of Object.entries({ weather: fetchWeather, rates: fetchRates })) {
+    if (!features[key]) continue;
     const isRefreshed = await refreshCacheEntry(context, {
       key,
       retryDelayMs: RETRY_DELAY_MS,
@@ -31,6 +30,4 @@ export async function refreshDailyInfo(context) {
     });
     if (isRefreshed) await context.responseCache.invalidate(['daily']);
   }
-
-  await Promise.all([refreshValue('weather', fetchWeather), refreshValue('rates', fetchRates)]);
 }

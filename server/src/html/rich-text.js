@@ -24,6 +24,7 @@ const SANITIZER_OPTIONS = {
   nonTextTags: ['script', 'style', 'textarea', 'option', 'xmp', 'title', 'xml', 'noscript'],
   // Deeper markup could overflow the stack of a recursive renderer.
   nestingLimit: 40,
+  exclusiveFilter: ({ tag, attribs }) => tag === 'img' && !attribs.src,
 };
 
 // The page's own title is the only first-level heading.
@@ -46,12 +47,10 @@ const getStoredImageUrl = (settings, url = '') =>
  * loading any other would reveal the reader's address to a third party.
  */
 export function sanitizeRichText(settings, html) {
-  function transformImage(tagName, { src, alt = '' }) {
-    const imageUrl = getStoredImageUrl(settings, src);
-    return imageUrl
-      ? { tagName, attribs: { src: imageUrl, alt } }
-      : { tagName: 'span', attribs: {} };
-  }
+  const transformImage = (tagName, { src, alt = '' }) => ({
+    tagName,
+    attribs: { src: getStoredImageUrl(settings, src) ?? '', alt },
+  });
   return sanitizeHtml(convertWordLists(html), {
     ...SANITIZER_OPTIONS,
     transformTags: { ...TAG_REPLACEMENTS, img: transformImage },

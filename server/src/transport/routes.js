@@ -22,6 +22,9 @@ import { listDistrictAlerts } from './alerts.js';
 import { loadTransportData } from './load-transport-data.js';
 import { listGridCellStops, searchStops } from './stops.js';
 
+// Below the app's polling interval, so that every poll moves the vehicle.
+const TRIP_MAX_AGE_MS = TRIP_REFRESH_MS - 500;
+
 const transportIdSchema = z.string().regex(/^[\w.:~+-]{1,80}$/);
 
 const positionQuerySchema = z.object({
@@ -78,7 +81,7 @@ export function registerTransportRoutes(app, context) {
     '/trip',
     { querystring: tripQuerySchema, response: tripSchema },
     ({ tripId, serviceDate }, reply) =>
-      loadLiveData(reply, 'fetchTrip', [tripId, serviceDate], TRIP_REFRESH_MS),
+      loadLiveData(reply, 'fetchTrip', [tripId, serviceDate], TRIP_MAX_AGE_MS),
   );
 
   registerRoute('/alerts', { response: alertListSchema }, () => listDistrictAlerts(context));
