@@ -19,22 +19,22 @@ export function PlaceRow({ place, now, distanceMeters, onPress }) {
   const distance = Number.isFinite(distanceMeters) && formatDistance(distanceMeters);
   const status = describeOpeningStatus(place.hours, now);
   const holidayNote = status.isHoliday && t('places.status.holiday');
-  const labelParts = [place.name, category, place.address, distance, status.label, holidayNote];
+  const caption = [place.address || category, distance].filter(Boolean).join(' · ');
+  // Beside an address, only the icon shows the category.
+  const labelParts = [place.name, caption, status.label, holidayNote, place.address && category];
 
   return (
     <Card
       padding="small"
       className="flex-row items-center gap-3"
       aria-label={labelParts.filter(Boolean).join(', ')}
-      onPress={onPress ?? (() => router.push(`/places/${place.id}`))}
+      onPress={onPress ?? (() => router.navigate(`/places/${place.id}`))}
     >
       {!isLargeText && <IconTile icon={icon} tone={tone} />}
       <View className="flex-1 gap-1.5">
         <View>
           <Text variant="label">{place.name}</Text>
-          <Text variant="caption">
-            {[place.address || category, distance].filter(Boolean).join(' · ')}
-          </Text>
+          <Text variant="caption">{caption}</Text>
         </View>
         {status.state !== 'unknown' && <OpenNowBadge hours={place.hours} now={now} />}
       </View>
