@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useRoute } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { BrowserView } from '../components/browser/BrowserView';
 import { EmptyState } from '../components/ui/EmptyState';
@@ -9,7 +9,8 @@ import { navigateBack } from '../utils/navigation';
 
 export default function BrowserScreen() {
   const { t } = useTranslation();
-  const { url } = useLocalSearchParams();
+  // `useLocalSearchParams` decodes a second time, which would corrupt the escapes in the address.
+  const url = useRoute().params?.url;
   const { trustedOrigins } = useServices().inAppBrowser;
   if (getLinkTarget(url, trustedOrigins) === 'browser') {
     return <BrowserView key={url} url={url} onClose={navigateBack} />;

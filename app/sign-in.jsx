@@ -38,7 +38,7 @@ export default function SignInScreen() {
 
   const signIn = useAction(async (provider) => {
     setChosenProvider(provider);
-    const returnUrl = config.signInReturnUrl;
+    const returnUrl = config?.signInReturnUrl;
     const credentials = await requestCredentials(services, { provider, returnUrl });
     if (!credentials) return;
     await services.session.signIn(credentials);
@@ -82,7 +82,7 @@ export default function SignInScreen() {
         isCompact
         variant="ghost"
         label={t('session.privacy')}
-        onPress={() => router.push('/legal/privacy')}
+        onPress={() => router.navigate('/legal/privacy')}
       />
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useServices } from '../context/ServicesContext';
-import { startPayment } from '../services/orders';
+import { reportPaymentReturn, startPayment } from '../services/orders';
 import { getOrderResource } from '../services/ticket-resources';
 import { useAction } from './useAction';
 import { useCachedResource } from './useCachedResource';
@@ -31,7 +31,10 @@ export function useCheckout(orderId) {
     isScreenActive && (paymentUrl ? SHEET_POLL_INTERVAL_MS : idleIntervalMs),
   );
 
-  const statusCheck = useAction(() => services.resources.invalidate(path));
+  const statusCheck = useAction(async (returnUrl) => {
+    if (returnUrl) await reportPaymentReturn(returnUrl);
+    await services.resources.invalidate(path);
+  });
   const payment = useAction(() =>
     startPayment(services, orderId).then(setSheetUrl, async (error) => {
       await statusCheck.runAction();
@@ -39,9 +42,9 @@ export function useCheckout(orderId) {
     }),
   );
 
-  function closeSheet() {
+  function closeSheet(returnUrl) {
     setSheetUrl(null);
-    statusCheck.runAction();
+    statusCheck.runAction(returnUrl);
   }
 
   return { resource, payment, statusCheck, paymentUrl, closeSheet };

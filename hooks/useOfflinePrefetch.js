@@ -22,7 +22,7 @@ export function useOfflinePrefetch() {
   const prefetchData = useEffectEvent(() => {
     const feedPaths = NEWS_FEED_NAMES.map((feedName) => getNewsFeedPath(feedName, topics));
     prefetchPublicData(services, feedPaths);
-    if (isSignedIn) prefetchUserData(services, user.id);
+    if (isSignedIn) prefetchUserData(services, user?.id);
   });
 
   useEffect(() => {

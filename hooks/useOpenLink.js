@@ -12,7 +12,7 @@ export function useOpenLink() {
 
   return async function openLink(url) {
     const target = getLinkTarget(url, inAppBrowser.trustedOrigins);
-    if (target === 'browser') return router.push({ pathname: '/browser', params: { url } });
+    if (target === 'browser') return router.navigate({ pathname: '/browser', params: { url } });
     const isOpened = target === 'system' && (await openSystemLink(url));
     if (!isOpened) showToast(t('browser.noApp'), { type: 'error' });
   };

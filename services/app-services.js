@@ -8,6 +8,7 @@ import { createDeviceStatus } from './device-status';
 import { createAccount } from './session/account';
 import { createSession } from './session/session';
 import { createSettingsStore } from './settings-store';
+import { deleteAllSurveyDrafts } from './survey-drafts';
 
 /** Adds the services that are the same on every platform to the ones that an entry point passes. */
 export function createAppServices(platformServices) {
@@ -21,6 +22,7 @@ export function createAppServices(platformServices) {
   const responseStore = createResponseStore(database);
   const resources = createResourceCache({ ...base, api, responseStore });
   session.addSignOutHandler(resources.deleteOwnerEntries);
+  session.addSignOutHandler(() => deleteAllSurveyDrafts(base.storage));
 
   const restoreState = () =>
     Promise.all([

@@ -1,4 +1,5 @@
 import { orderSchema, paymentStartSchema } from '@kapualj/domain/orders';
+import { sendHttpRequest } from './api/http-request';
 import { EVENTS, ORDERS, TICKETS, getOrderResource } from './ticket-resources';
 
 /** After a change to an order, the saved seat counts, orders and tickets are all out of date. */
@@ -26,6 +27,9 @@ export async function startPayment({ api }, orderId) {
   const options = { method: 'POST', schema: paymentStartSchema };
   return (await api.sendRequest(`/orders/${orderId}/payments`, options)).paymentUrl;
 }
+
+/** Makes the server query the payment now. The page that it answers with is of no use to the app. */
+export const reportPaymentReturn = (returnUrl) => sendHttpRequest(returnUrl).catch(() => {});
 
 export const cancelOrder = ({ api, resources }, orderId) =>
   api

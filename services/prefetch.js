@@ -4,6 +4,7 @@ import {
   newsFeedSchema,
   newsItemListSchema,
   newsItemSchema,
+  roadClosureListSchema,
   topicListSchema,
 } from '@kapualj/domain/news';
 import { placeListSchema } from '@kapualj/domain/places';
@@ -21,6 +22,7 @@ const PUBLIC_RESOURCES = [
   { path: '/daily', schema: dailyInfoSchema },
   { path: '/topics', schema: topicListSchema },
   { path: '/places', schema: placeListSchema },
+  { path: '/road-closures', schema: roadClosureListSchema },
   EVENT_CATEGORIES,
 ];
 

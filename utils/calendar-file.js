@@ -1,23 +1,22 @@
-import createCalendar from 'ical-generator';
+import { generateIcsCalendar } from 'ts-ics';
 
 /** An iCalendar file for `sharing.shareFile`. Its UID is the event's id, so a re-import updates it. */
 export function createCalendarFile({ id, title, description, startsAt, endsAt, place }, url) {
-  const calendar = createCalendar({
-    prodId: { company: 'Kapualj', product: 'Kapualj', language: 'HU' },
+  const content = generateIcsCalendar({
+    version: '2.0',
+    prodId: '-//Kapualj//Kapualj//HU',
     events: [
       {
-        id,
+        uid: id,
         url,
         description,
         summary: title,
-        start: new Date(startsAt),
-        end: new Date(endsAt),
-        location: {
-          title: [place.name, place.address].filter(Boolean).join(', '),
-          geo: { lat: place.lat, lon: place.lon },
-        },
+        stamp: { date: new Date() },
+        start: { date: new Date(startsAt) },
+        end: { date: new Date(endsAt) },
+        location: [place.name, place.address].filter(Boolean).join(', '),
       },
     ],
   });
-  return { fileName: 'esemeny.ics', mimeType: 'text/calendar', content: calendar.toString() };
+  return { fileName: 'esemeny.ics', mimeType: 'text/calendar', content };
 }

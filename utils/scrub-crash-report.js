@@ -3,7 +3,7 @@ const SENSITIVE_PATTERNS = [
   // The query and fragment of an address hold positions, searches and ID tokens.
   /[?#][\w.-]+=[^\s"']*/g,
   /Bearer\s+\S+/gi,
-  /[^\s@"'<(]{1,64}@[\w-]+(\.[\w-]+)+/g,
+  /[^\s@"'<(]{1,64}@[^\s@"'>)]+/g,
   // Session tokens and the parts of a JWT. A UUID is shorter.
   /[\w-]{40,}/g,
   // Coordinates.

@@ -40,7 +40,7 @@ export default function EventsScreen() {
         <IconButton
           icon="ticket-outline"
           label={t('tickets.myTickets')}
-          onPress={() => router.push('/tickets')}
+          onPress={() => router.navigate('/tickets')}
         />
       }
       resource={resource}

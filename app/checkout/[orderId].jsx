@@ -43,7 +43,8 @@ export default function CheckoutScreen() {
         title={t('tickets.checkout.sheetTitle')}
         url={checkout.paymentUrl}
         returnUrl={api.resolveUrl('/payments/return')}
-        onClose={checkout.closeSheet}
+        onReturn={checkout.closeSheet}
+        onClose={() => checkout.closeSheet()}
       />
     );
   }

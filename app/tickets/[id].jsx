@@ -56,7 +56,7 @@ export default function TicketScreen() {
         icon="calendar"
         tone="purple"
         label={t('events.detailTitle')}
-        onPress={() => router.push(`/events/${ticket.eventId}`)}
+        onPress={() => router.navigate(`/events/${ticket?.eventId}`)}
       />
     </Screen>
   );

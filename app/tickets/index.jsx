@@ -17,7 +17,7 @@ import { useOrders } from '../../hooks/useOrders';
 import { useTickets } from '../../hooks/useTickets';
 
 // These refunds void no ticket, so no ticket shows them.
-const ORDER_REFUND_REASONS = ['late_payment', 'duplicate_payment'];
+const ORDER_REFUND_REASONS = ['late_payment', 'duplicate_payment', 'wrong_amount'];
 
 export default function TicketsScreen() {
   const { t } = useTranslation();

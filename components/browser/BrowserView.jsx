@@ -20,10 +20,10 @@ const ORIGIN_WHITELIST = ['*'];
 const createPage = (url) => ({ source: { uri: url }, url, progress: 0, canGoBack: false });
 
 /**
- * The in-app browser. A page gets no header, script or message channel from the app. Reaching an
- * address that starts with `returnUrl` closes it.
+ * The in-app browser. A page gets no header, script or message channel from the app. An address
+ * that starts with `returnUrl` is not loaded but passed to `onReturn`.
  */
-export function BrowserView({ url: initialUrl, title, returnUrl, onClose }) {
+export function BrowserView({ url: initialUrl, title, returnUrl, onReturn, onClose }) {
   const { t } = useTranslation();
   const { WebView, trustedOrigins } = useServices().inAppBrowser;
   const isOnline = useIsOnline();
@@ -40,17 +40,21 @@ export function BrowserView({ url: initialUrl, title, returnUrl, onClose }) {
   const navigateBack = () => webViewRef.current?.goBack();
   const reloadPage = () =>
     isPageShown ? webViewRef.current.reload() : setPage(createPage(page.url));
-  useAndroidBackButton(page.canGoBack ? navigateBack : onClose);
+  useAndroidBackButton(page.canGoBack ? navigateBack : onClose, true);
 
   function handleRequest(request) {
+    if (isReturnUrl(request.url)) {
+      onReturn(request.url);
+      return false;
+    }
     const target = getNavigationTarget(request, trustedOrigins);
     if (target === 'system') openLink(request.url);
     return target === 'browser';
   }
 
-  // The return page is allowed to load, because its request makes the server query the payment.
-  function handleNavigation({ url, canGoBack, loading }) {
-    if (isReturnUrl(url) && !loading) onClose();
+  // Android does not ask `handleRequest` about a POST, and goes on if the answer takes 250 ms.
+  function handleNavigation({ url, canGoBack }) {
+    if (isReturnUrl(url)) onReturn(url);
     else if (getLinkTarget(url, trustedOrigins) === 'browser') updatePage({ url, canGoBack });
   }
 

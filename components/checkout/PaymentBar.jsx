@@ -15,12 +15,20 @@ export function PaymentBar({ checkout: { resource, payment, statusCheck } }) {
   function getStep() {
     if (isExpired) {
       const errorMessage = t('common.errors.session_expired');
-      return { errorMessage, label: t('common.signIn'), onPress: () => router.push('/sign-in') };
+      return {
+        errorMessage,
+        label: t('common.signIn'),
+        onPress: () => router.navigate('/sign-in'),
+      };
     }
     if (statusCheck.isPending) return { label: t('tickets.checkout.check'), isLoading: true };
     if (resource.isOffline && isOnline) {
       const errorMessage = t('tickets.checkout.statusUnknown');
-      return { errorMessage, label: t('tickets.checkout.check'), onPress: statusCheck.runAction };
+      return {
+        errorMessage,
+        label: t('tickets.checkout.check'),
+        onPress: () => statusCheck.runAction(),
+      };
     }
     const isDeclined = order.lastPaymentStatus === 'declined' && !payment.isPending;
     const error = payment.error ?? (isDeclined && { code: 'payment_declined' });

@@ -35,7 +35,7 @@ export function PendingOrder({ order }) {
           icon="document-text"
           tone="purple"
           {...getTexts('terms')}
-          onPress={() => router.push('/legal/terms')}
+          onPress={() => router.navigate('/legal/terms')}
         />
       </Card>
       {cancellation.error && (

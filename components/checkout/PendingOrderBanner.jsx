@@ -16,7 +16,7 @@ export function PendingOrderBanner({ order }) {
         count: countTickets(order.items),
         time: formatTime(order.expiresAt),
       })}
-      onPress={() => router.push(`/checkout/${order.id}`)}
+      onPress={() => router.navigate(`/checkout/${order.id}`)}
     />
   );
 }

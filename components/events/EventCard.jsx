@@ -57,7 +57,7 @@ export function EventCard({ event }) {
   return (
     <MediaCard
       label={labelParts.filter(Boolean).join(', ')}
-      onPress={() => router.push(`/events/${event.id}`)}
+      onPress={() => router.navigate(`/events/${event.id}`)}
       contentClassName="gap-0.5 px-4 py-3"
       media={
         <>

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../context/SessionContext';
+import { SignInPrompt } from '../session/SignInPrompt';
 import { Banner } from '../ui/Banner';
-import { EmptyState } from '../ui/EmptyState';
 
-const openSignIn = () => router.push('/sign-in');
+const openSignIn = () => router.navigate('/sign-in');
 
 /** Asks a guest, or a user whose session has expired, to sign in for their tickets. */
 export function SignInNotice() {
@@ -14,11 +14,6 @@ export function SignInNotice() {
   if (isExpired)
     return <Banner icon="person" message={t('tickets.expired')} onPress={openSignIn} />;
   return (
-    <EmptyState
-      icon="ticket"
-      tone="purple"
-      {...t('tickets.guest', { returnObjects: true })}
-      action={{ label: t('common.signIn'), onPress: openSignIn }}
-    />
+    <SignInPrompt icon="ticket" tone="purple" {...t('tickets.guest', { returnObjects: true })} />
   );
 }

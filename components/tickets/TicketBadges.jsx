@@ -9,7 +9,7 @@ const STATUS_STYLES = {
 };
 
 /** The props of the badges that tell the state of `ticket` and of its refund. */
-export function getTicketBadges(t, { status, refundStatus, event }, isPast) {
+function getTicketBadges(t, { status, refundStatus, event }, isPast) {
   const shownStatus = isPast && status === 'valid' ? 'unused' : status;
   return [
     { label: t(`tickets.status.${shownStatus}`), ...STATUS_STYLES[shownStatus] },

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { formatEventSummary } from '../../utils/format-event';
@@ -7,21 +6,18 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
-import { TicketBadges, getTicketBadges } from './TicketBadges';
+import { TicketBadges } from './TicketBadges';
 
 export function TicketCard({ ticket, isPast }) {
-  const { t } = useTranslation();
   const { isLargeText } = useTheme();
   const summary = formatEventSummary(ticket.event);
   const name = `${ticket.ticketTypeName} · ${ticket.code}`;
-  const badgeLabels = getTicketBadges(t, ticket, isPast).map(({ label }) => label);
   const isUsable = ticket.status === 'valid' && !isPast;
 
   return (
     <Card
-      aria-label={[ticket.event.title, summary, name, ...badgeLabels].join(', ')}
       className="flex-row items-center gap-3"
-      onPress={() => router.push(`/tickets/${ticket.id}`)}
+      onPress={() => router.navigate(`/tickets/${ticket.id}`)}
     >
       {!isLargeText && <IconTile icon="qr-code" tone={isUsable ? 'purple' : 'muted'} size={56} />}
       <View className="flex-1 gap-0.5">

@@ -1,25 +1,21 @@
 import * as Brightness from 'expo-brightness';
 import { Platform } from 'react-native';
+import { createSerialRunner } from '../../utils/create-serial-runner';
 
 export function createBrightness() {
   let previousLevel = null;
-  let lastOperation = Promise.resolve();
-
   // In order, so that a raise never reads the raised level as the one to restore.
-  function enqueueOperation(operation) {
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  }
+  const runSerially = createSerialRunner();
 
   return {
     raiseBrightness: () =>
-      enqueueOperation(async () => {
+      runSerially(async () => {
         previousLevel ??= await Brightness.getBrightnessAsync();
         await Brightness.setBrightnessAsync(1);
       }),
 
     restoreBrightness: () =>
-      enqueueOperation(async () => {
+      runSerially(async () => {
         if (previousLevel === null) return;
         // On Android, setting a level would keep overriding the system's adaptive brightness.
         if (Platform.OS === 'android') await Brightness.restoreSystemBrightnessAsync();

@@ -1,31 +1,34 @@
-import { format } from 'node:util';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  cleanupAsync,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { getLinkingURL } from 'expo-linking';
 import { usePathname } from 'expo-router';
 import { Linking } from 'react-native';
 import { Root } from '../../register-app';
 import { createDeviceServices } from '../../services/device/device-services';
-import { network } from './network';
+import { abandonRequests, network } from './network';
 
 export { setAppState } from './app-state';
-export { setUpBackend } from './backend';
+export { setUpBackend, testHost } from './backend';
+export { consoleProblems } from './console-problems';
 export { network, requests } from './network';
 
 // With a cold cache, loading the screens blocks the process for longer than a request may take.
 const routes = require.context('../../app', true, /\.jsx?$/);
 routes.keys().forEach(routes);
 
-/** Fails the test unless this list is empty at its end. Splice out the messages that it expects. */
-export const consoleProblems = [];
-for (const level of ['error', 'warn']) {
-  console[level] = (...values) => consoleProblems.push(format(...values));
+async function closeApp() {
+  await cleanupAsync();
+  abandonRequests();
 }
-afterEach(() => {
-  cleanup();
-  expect(consoleProblems.splice(0)).toEqual([]);
-});
+afterEach(closeApp);
 
 const reportPathname = jest.fn();
 function PathnameProbe() {
@@ -44,7 +47,7 @@ async function saveSession(tokenStore, { accessToken, refreshToken, user }) {
  * and `services` to override.
  */
 export async function openApp(backend, link = '/', { resident, services } = {}) {
-  cleanup();
+  await closeApp();
   const url = link.startsWith('/') ? `kapualj://${link}` : link;
   getLinkingURL.mockReturnValue(url);
   Linking.getInitialURL.mockResolvedValue(url);
@@ -64,9 +67,8 @@ export const waitForPathname = (pathname) =>
   waitFor(() => expect(reportPathname).toHaveBeenLastCalledWith(pathname));
 
 /** Waits until the control with this accessible `name` is enabled, then presses it. */
-export async function pressButton(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
-}
+export const pressButton = (name, role = 'button') =>
+  waitFor(() => void fireEvent.press(screen.getByRole(role, { name, disabled: false })));
 
 /** `wifi`, `cellular` or `none`. */
 export const setConnectionType = (connectionType) =>

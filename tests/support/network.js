@@ -13,6 +13,11 @@ export const network = createStore(INITIAL_STATE);
 /** `{method, path, headers}` of every request that the app has sent. */
 export const requests = [];
 
+const openRequests = new Set();
+
+/** The responses that a closed app was waiting for never reach it. */
+export const abandonRequests = () => openRequests.clear();
+
 addResetHandler(() => {
   network.setState(INITIAL_STATE);
   requests.length = 0;
@@ -34,5 +39,9 @@ export async function fetchOverNetwork(url, init = {}) {
   if (connectionType === 'none') throw new TypeError('Network request failed');
   const sendRequest = async () =>
     globalThis.testHost.fetch(String(url), { ...init, ...(await encodeBody(init)) });
-  return interceptRequest ? interceptRequest(request, sendRequest) : sendRequest();
+  openRequests.add(request);
+  const response = interceptRequest ? interceptRequest(request, sendRequest) : sendRequest();
+  return Promise.resolve(response).finally(
+    () => openRequests.delete(request) || new Promise(() => {}),
+  );
 }

@@ -1,4 +1,6 @@
 import './app-state';
+import './console-problems';
+import './timers';
 // TZDate must extend the real Date, before a test's fake timers replace it.
 import '@date-fns/tz';
 import { configure } from '@testing-library/react-native';
@@ -19,6 +21,8 @@ ScrollView.prototype.componentDidMount = function reportLayout() {
 const { installFormDataPatch } = jest.requireActual('expo/src/winter/FormData');
 globalThis.FormData = installFormDataPatch(NativeFormData);
 globalThis.fetch = fetchOverNetwork;
+// Node has this global and Hermes does not.
+delete globalThis.crypto;
 
 // Generous, for loaded machines: tests wait for conditions, so a passing run never uses this up.
 configure({ asyncUtilTimeout: 60_000 });

@@ -4,8 +4,7 @@ const FRAME_STYLE = { flex: 1, border: 0, colorScheme: 'light dark', background:
 
 /**
  * The part of react-native-webview that the app uses, on an iframe. The navigation of a cross-origin
- * frame cannot be observed, so the payment's return page posts its address, and a test page requests
- * a navigation with `parent.postMessage({url}, '*')`.
+ * frame cannot be observed, so a mock page requests one with `parent.postMessage({url}, '*')`.
  */
 export function MockWebView({ ref, source, accessibilityLabel, ...handlers }) {
   const frameRef = useRef(null);
@@ -19,7 +18,6 @@ export function MockWebView({ ref, source, accessibilityLabel, ...handlers }) {
 
   const handleMessage = useEffectEvent(({ source: sender, data }) => {
     if (sender !== frameRef.current.contentWindow || !data.url) return;
-    if (data.type === 'kapualj:return') return handlers.onNavigationStateChange({ url: data.url });
     const isAllowed = handlers.onShouldStartLoadWithRequest({ url: data.url, isTopFrame: true });
     if (isAllowed) setHistory([...history, data.url]);
   });
