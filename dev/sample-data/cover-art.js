@@ -1,17 +1,11 @@
-import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { GRADIENTS } from '@kapualj/domain/design-tokens';
-import { buildInsertValues, sql } from '@kapualj/server/database/sql';
-import { getImageUrls } from '@kapualj/server/images/image-store';
-import pLimit from 'p-limit';
+import { getImageUrls, insertImage } from '@kapualj/server/images/image-store';
 import sharp from 'sharp';
 
 const ICON_DIRECTORY = path.join(createRequire(import.meta.url).resolve('ionicons'), '../svg');
-
-// Covers render in parallel, but the seed's transaction runs one query at a time.
-const limitQuery = pLimit(1);
 
 export const COVER_PALETTES = {
   ...GRADIENTS,
@@ -45,18 +39,11 @@ export const renderCoverArt = async (iconName, paletteName) =>
  * Stores cover art and returns `{imageId, imageUrl, thumbnailUrl}`. One rendering serves as both
  * sizes, because the upload pipeline would triple the time that seeding takes.
  */
-export async function storeCoverArt({ database, settings, clock }, iconName, paletteName) {
+export async function storeCoverArt(context, iconName, paletteName) {
   const content = await renderCoverArt(iconName, paletteName);
-  const row = {
-    checksum: createHash('sha256').update(content).digest(),
+  const imageId = await insertImage(context, content, {
     fullContent: content,
     thumbnailContent: content,
-    createdAt: clock.now(),
-  };
-  const { id } = await limitQuery(() =>
-    database.queryRow(sql`
-    INSERT INTO images ${buildInsertValues(row)}
-    ON CONFLICT (checksum) DO UPDATE SET created_at = excluded.created_at RETURNING id`),
-  );
-  return { imageId: id, ...getImageUrls(settings, id) };
+  });
+  return { imageId, ...getImageUrls(context.settings, imageId) };
 }

@@ -8,15 +8,8 @@ const FULL_SIZE_PX = 1600;
 const THUMBNAIL_SIZE_PX = 720;
 const IMAGE_PATH = /\/images\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})\/\w+\.webp$/;
 
-/** Stores an uploaded public image in both sizes, once per content, and returns its id. */
-export async function storeImage({ database, clock }, content) {
-  const image = await decodeImage(content, FULL_SIZE_PX);
-  const thumbnail = image
-    .clone()
-    .resize(THUMBNAIL_SIZE_PX, THUMBNAIL_SIZE_PX, { fit: 'inside', withoutEnlargement: true });
-  const [fullContent, thumbnailContent] = await Promise.all(
-    [image, thumbnail].map((pipeline) => pipeline.webp({ effort: 2 }).toBuffer()),
-  );
+/** Stores the encoded sizes of `content` unless they exist, and returns the image's id. */
+export async function insertImage({ database, clock }, content, { fullContent, thumbnailContent }) {
   const checksum = createHash('sha256').update(content).digest();
   const row = { checksum, fullContent, thumbnailContent, createdAt: clock.now() };
   const { id } = await database.queryRow(sql`
@@ -24,6 +17,18 @@ export async function storeImage({ database, clock }, content) {
     ON CONFLICT (checksum) DO UPDATE SET checksum = excluded.checksum
     RETURNING id`);
   return id;
+}
+
+/** Stores an uploaded public image in both sizes, once per content, and returns its id. */
+export async function storeImage(context, content) {
+  const image = await decodeImage(content, FULL_SIZE_PX);
+  const thumbnail = image
+    .clone()
+    .resize(THUMBNAIL_SIZE_PX, THUMBNAIL_SIZE_PX, { fit: 'inside', withoutEnlargement: true });
+  const [fullContent, thumbnailContent] = await Promise.all(
+    [image, thumbnail].map((pipeline) => pipeline.webp({ effort: 2 }).toBuffer()),
+  );
+  return insertImage(context, content, { fullContent, thumbnailContent });
 }
 
 export const findImageContent = ({ database }, id, size) =>
