@@ -27,7 +27,7 @@ CREATE TABLE news (
   closure_line jsonb,
   closure_starts_at timestamptz(3),
   closure_ends_at timestamptz(3),
-  -- The title and the body's text, normalised.
+  -- The distinct words of the title and the body, normalised.
   search_text text NOT NULL,
   version integer NOT NULL DEFAULT 1,
   created_at timestamptz(3) NOT NULL,
@@ -48,17 +48,18 @@ CREATE INDEX news_search_index ON news USING gin (search_text gin_trgm_ops);
 -- The feed's index by topic: one row for the type and for each topic of an item that is not a draft.
 CREATE TABLE news_topics (
   topic_id text NOT NULL,
+  type text NOT NULL,
   published_at timestamptz(3) NOT NULL,
   news_id uuid NOT NULL REFERENCES news ON DELETE CASCADE,
-  PRIMARY KEY (topic_id, published_at, news_id)
+  PRIMARY KEY (topic_id, type, published_at, news_id)
 );
 CREATE INDEX ON news_topics (news_id);
 
 CREATE FUNCTION index_news_topics() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   DELETE FROM news_topics WHERE news_id IN (SELECT id FROM saved_news);
-  INSERT INTO news_topics (topic_id, published_at, news_id)
-  SELECT DISTINCT unnest(topics || type), published_at, id FROM saved_news WHERE NOT is_draft;
+  INSERT INTO news_topics (topic_id, type, published_at, news_id)
+  SELECT DISTINCT unnest(topics || type), type, published_at, id FROM saved_news WHERE NOT is_draft;
   RETURN NULL;
 END $$;
 

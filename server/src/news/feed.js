@@ -1,4 +1,5 @@
 import { idSchema, instantSchema } from '@kapualj/domain/common-schemas';
+import { NEWS_TYPES } from '@kapualj/domain/news';
 import { z } from 'zod';
 import { createPage, decodeCursor } from '../database/pagination.js';
 import { joinConditions, sql } from '../database/sql.js';
@@ -18,14 +19,16 @@ const selectPublished = (database, { now, type, q, rowCount }, cursorKey, condit
   });
 
 /** Merges one page of each topic's index, so a rare topic costs no more than a common one. */
-function selectByTopics(database, { now, rowCount }, cursorKey, topics) {
+function selectByTopics(database, { now, type, rowCount }, cursorKey, topics) {
+  const types = type ? [type] : NEWS_TYPES;
   const filter = joinConditions([
-    sql`topic_id = chosen_id AND published_at <= ${now}`,
+    sql`topic_id = chosen_id AND type = chosen_type AND published_at <= ${now}`,
     cursorKey && sql`(published_at, news_id) < (${cursorKey[0]}, ${cursorKey[1]})`,
   ]);
   return database.queryRows(sql`
     SELECT ${SUMMARY_COLUMNS} FROM (
-      SELECT DISTINCT published_at, news_id FROM unnest(${topics}::text[]) chosen_id, LATERAL (
+      SELECT DISTINCT published_at, news_id
+      FROM unnest(${topics}::text[]) chosen_id, unnest(${types}::text[]) chosen_type, LATERAL (
         SELECT published_at, news_id FROM news_topics WHERE ${filter}
         ORDER BY published_at DESC, news_id DESC LIMIT ${rowCount}) topic_page
       ORDER BY published_at DESC, news_id DESC LIMIT ${rowCount}) page
@@ -38,7 +41,7 @@ async function selectPersonalized(database, filter, cursorKey, topics) {
   const isPastMatches = cursorKey?.[2];
   let matches = [];
   if (!isPastMatches) {
-    matches = await (filter.q || filter.type
+    matches = await (filter.q
       ? selectPublished(database, filter, cursorKey, isMatch)
       : selectByTopics(database, filter, cursorKey, topics));
   }

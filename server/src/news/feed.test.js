@@ -61,13 +61,14 @@ describe('GET /news', () => {
     );
   });
 
-  it('searches the text of the body, not its markup, and takes wildcards literally', async () => {
+  it('searches the text of the body, not its markup, and ignores punctuation', async () => {
     const { id } = await createTestNewsItem(backend, {
       body: '<p>A <strong>Műve</strong>lődési Ház 100%-ban kész.</p>',
     });
-    for (const q of ['muvelodesi', 'HÁZ  művelődési', '100%'])
+    for (const q of ['muvelodesi', '„HÁZ”,  mű', '100%'])
       expect(await listFeedIds({ q })).toEqual([id]);
-    for (const q of ['strong', 'h_z', "' OR 1=1 --"]) expect(await listFeedIds({ q })).toEqual([]);
+    for (const q of ['strong', '%', 'h_z', "' OR 1=1 --"])
+      expect(await listFeedIds({ q })).toEqual([]);
   });
 
   it('finds a rare word behind more newer items than the search window holds', async () => {

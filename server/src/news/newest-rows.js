@@ -1,6 +1,7 @@
-import { buildSearchCondition, joinConditions, sql } from '../database/sql.js';
+import { joinConditions, sql } from '../database/sql.js';
+import { buildNewsSearchCondition } from './news-search.js';
 
-// Reading this many rows in date order costs about as much as one lookup in the trigram index.
+// A word that does not fill a page from this many rows is rare enough for the trigram index.
 const SEARCH_WINDOW_SIZE = 1000;
 
 /**
@@ -21,7 +22,7 @@ export async function selectNewestRows(database, query) {
     database.queryRows(sql`SELECT ${columns} FROM ${source} ${order} LIMIT ${rowCount}`);
   if (!q) return selectFrom(sql`news WHERE ${filter}`);
 
-  const isMatch = buildSearchCondition(sql`search_text`, q);
+  const isMatch = buildNewsSearchCondition(q);
   const recentRows = await selectFrom(sql`
     (SELECT * FROM news WHERE ${filter} ${order} LIMIT ${SEARCH_WINDOW_SIZE}) news WHERE ${isMatch}`);
   if (recentRows.length === rowCount) return recentRows;

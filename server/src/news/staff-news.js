@@ -1,14 +1,13 @@
-import { normalizeSearchText } from '@kapualj/domain/search-text';
 import { createPage, decodeCursor } from '../database/pagination.js';
 import { buildInsertValues, sql } from '../database/sql.js';
 import { updateVersionedRow } from '../database/versioned-update.js';
-import { convertHtmlToText } from '../html/plain-text.js';
 import { sanitizeRichText } from '../html/rich-text.js';
 import { assertFound } from '../http/api-error.js';
 import { resolveImageId } from '../images/image-store.js';
 import { enqueueJob } from '../jobs/enqueue-job.js';
 import { selectNewestRows } from './newest-rows.js';
 import { SUMMARY_COLUMNS, buildPublishedCondition, toArticle, toSummary } from './news-rows.js';
+import { createSearchText } from './news-search.js';
 import { notifyFollowersTask } from './notify-followers.js';
 import { lockTopics } from './topics.js';
 
@@ -67,7 +66,7 @@ async function toColumnValues(context, input) {
     closureLine: roadClosure ? JSON.stringify(roadClosure.line) : null,
     closureStartsAt: roadClosure ? new Date(roadClosure.startsAt) : null,
     closureEndsAt: roadClosure ? new Date(roadClosure.endsAt) : null,
-    searchText: normalizeSearchText(`${title}\n${convertHtmlToText(body)}`),
+    searchText: createSearchText({ title, body }),
   };
 }
 
