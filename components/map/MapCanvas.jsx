@@ -1,15 +1,32 @@
 import { Canvas, Picture } from '@shopify/react-native-skia';
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
-import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { useAnimatedReaction, useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { useTheme } from '../../context/ThemeContext';
 import { recordFrame } from './rendering/draw-frame';
 import { useWorldPoint } from './useSprites';
 
 const VEHICLE_GLIDE_MS = 2000;
 const USER_GLIDE_MS = 600;
+const RETAINED_FRAME_COUNT = 4;
 
-// Rendering this again would read `frame` on the JavaScript thread while the UI thread frees it.
+/**
+ * Frees old frames, which reference megabytes of images that the garbage collector does not see.
+ * The latest few stay, because a mounting Canvas reads one on the JavaScript thread.
+ */
+function useFrameDisposal(frame) {
+  const recentFrames = useSharedValue([]);
+  useAnimatedReaction(
+    () => frame.get(),
+    (picture, previousPicture) => {
+      if (picture === previousPicture) return;
+      const pictures = [picture, ...recentFrames.get()];
+      pictures[RETAINED_FRAME_COUNT]?.dispose();
+      recentFrames.set(pictures.slice(0, RETAINED_FRAME_COUNT));
+    },
+  );
+}
+
 const FrameCanvas = memo(function FrameCanvas({ frame }) {
   return (
     <Canvas style={StyleSheet.absoluteFill} colorSpace="srgb">
@@ -38,33 +55,19 @@ export function MapCanvas({
   const vehiclePicture = vehicle && getMarkerPicture(vehicle, 'cluster');
   const pinPicture = pin && getMarkerPicture(pin, props.isPinDraggable ? 'pin' : 'selected');
 
-  const [emptyFrame] = useState(() => recordFrame({ sprites: [], view }));
-  const frame = useSharedValue(emptyFrame);
-  const hasDrawn = useSharedValue(false);
   const pixelRatio = PixelRatio.get();
 
-  useAnimatedReaction(
-    () => ({
-      view,
-      pixelRatio,
-      camera: camera.get(),
-      base: base.get(),
-      sprites: [
-        ...markerSprites.get(),
-        { point: userPoint.get(), picture: userPicture },
-        { point: selectedPoint.get(), picture: selectedPicture },
-        { point: vehiclePoint.get(), picture: vehiclePicture },
-        { point: pinPoint.get(), picture: pinPicture },
-      ].filter(({ point, picture }) => point && picture),
-    }),
-    (scene) => {
-      const oldFrame = frame.get();
-      frame.set(recordFrame(scene));
-      // A frame references megabytes of images that the garbage collector does not account for.
-      if (hasDrawn.get()) oldFrame.dispose();
-      hasDrawn.set(true);
-    },
-  );
+  const frame = useDerivedValue(() => {
+    const singleSprites = [
+      { point: userPoint.get(), picture: userPicture },
+      { point: selectedPoint.get(), picture: selectedPicture },
+      { point: vehiclePoint.get(), picture: vehiclePicture },
+      { point: pinPoint.get(), picture: pinPicture },
+    ];
+    const sprites = markerSprites.get().concat(singleSprites);
+    return recordFrame({ view, pixelRatio, sprites, camera: camera.get(), base: base.get() });
+  });
+  useFrameDisposal(frame);
 
   return <FrameCanvas frame={frame} />;
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
@@ -8,10 +8,9 @@ import { MapCanvas } from './MapCanvas';
 import { MapControls } from './MapControls';
 import { MAX_ZOOM, projectPosition, unprojectPoint } from './rendering/camera';
 import { findTapTarget } from './rendering/hit-testing';
-import { createMarkerIndex } from './rendering/marker-index';
 import { useBasePicture } from './useBasePicture';
 import { useCamera } from './useCamera';
-import { useMarkerSprites, useWorldPoint } from './useSprites';
+import { useMarkers, useWorldPoint } from './useSprites';
 import { useViewportStore } from './useViewportStore';
 
 const NO_ITEMS = [];
@@ -22,7 +21,7 @@ export function MapScene({ resources, view, insets, requestStore, isInteractive,
   const { district, paintersByScheme, getMarkerPicture } = resources;
   const { scheme, isMotionReduced } = useTheme();
   const [isDrawn, setIsDrawn] = useState(false);
-  const { camera, initialCamera, changeZoom, panMap, expandCluster } = useCamera({
+  const { camera, initialCamera, changeZoom, panMap, expandCluster, revealPosition } = useCamera({
     requestStore,
     defaultPosition: district.center,
     view,
@@ -36,16 +35,24 @@ export function MapScene({ resources, view, insets, requestStore, isInteractive,
     lines,
     onComplete: () => isDrawn || setIsDrawn(true),
   });
-  const queryMarkers = useMemo(
-    () => createMarkerIndex(markers, isClustered),
-    [markers, isClustered],
-  );
-  const markerSprites = useMarkerSprites({ viewportStore, queryMarkers, getMarkerPicture });
+  const { markerSprites, queryMarkers } = useMarkers({
+    markers,
+    isClustered,
+    viewportStore,
+    getMarkerPicture,
+  });
   const selectedMarker = props.selectedMarkerId
     ? markers.find(({ id }) => id === props.selectedMarkerId)
     : undefined;
   const pinPoint = useWorldPoint(props.pin);
   const drag = useSharedValue({});
+
+  // A card that opens for a tapped marker must not cover it. Other selections move the camera themselves.
+  const [tappedMarkerId, setTappedMarkerId] = useState(null);
+  const revealTappedMarker = useEffectEvent(() => {
+    if (selectedMarker && selectedMarker.id === tappedMarkerId) revealPosition(selectedMarker);
+  });
+  useEffect(() => revealTappedMarker(), [insets.bottom]);
 
   function handleTap(screenPoint) {
     const currentCamera = camera.get();
@@ -58,9 +65,10 @@ export function MapScene({ resources, view, insets, requestStore, isInteractive,
       items,
       lines,
     });
-    const members = item?.listMembers?.();
-    if (members && currentCamera.zoom < MAX_ZOOM) expandCluster(item.point, members);
-    else if (members) props.onClusterPress?.(members);
+    const isCluster = Boolean(item?.listMembers);
+    setTappedMarkerId(item?.marker.id);
+    if (isCluster && item.getExpansionZoom() <= MAX_ZOOM) expandCluster(item);
+    else if (isCluster) props.onClusterPress?.(item.listMembers());
     else if (item && onMarkerPress) onMarkerPress(item.marker);
     else if (line && props.onLinePress) props.onLinePress(line);
     else (onPinChange ?? props.onPress)?.(position);
@@ -79,6 +87,7 @@ export function MapScene({ resources, view, insets, requestStore, isInteractive,
   const surface = (
     <View
       accessible
+      testID="map-surface"
       role="img"
       aria-label={props.accessibilityLabel}
       aria-busy={!isDrawn}

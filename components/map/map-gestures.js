@@ -12,6 +12,8 @@ const INERTIA_SECONDS = INERTIA_DURATION_MS / 1000 / 3;
 const MIN_FLING_SPEED = 120;
 const MAX_FLING_SPEED = 2500;
 const DOUBLE_TAP_DELAY_MS = 220;
+// The map has no long press, so a slow tap counts too.
+const MAX_TAP_DURATION_MS = 10_000;
 const TAP_SLOP = 10;
 const PIN_GRAB_RADIUS = 40;
 
@@ -89,6 +91,7 @@ export function createMapGesture(options) {
   const tap = Gesture.Tap()
     .withTestId('map-tap')
     .maxDistance(TAP_SLOP)
+    .maxDuration(MAX_TAP_DURATION_MS)
     .onStart(({ x, y }) => {
       'worklet';
       scheduleOnRN(onTap, { x, y });

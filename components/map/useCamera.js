@@ -7,12 +7,14 @@ import {
   fitCamera,
   panCamera,
   projectPosition,
+  toScreenPoint,
   zoomCamera,
 } from './rendering/camera';
 
 const DEFAULT_ZOOM = 15;
 // The part of the view that a direction button moves the map by.
 const PAN_STEP = 0.35;
+const REVEAL_MARGIN = 60;
 
 /** `request` is `{positions}` to fit, or `{position, zoom}`. */
 function resolveRequest({ positions, position, zoom }, currentZoom, view, insets) {
@@ -51,9 +53,15 @@ export function useCamera({ requestStore, defaultPosition, view, insets, isInter
       const distance = Math.min(view.width, view.height) * PAN_STEP;
       moveTo(panCamera(camera.get(), -directionX * distance, -directionY * distance, view));
     },
-    /** Zooms in far enough to split the cluster at `point`. */
-    expandCluster(point, members) {
-      const zoom = Math.max(fitCamera(members, view, insets).zoom - 0.5, camera.get().zoom + 1);
+    /** Pans just enough to bring `position` out from under the bottom inset. */
+    revealPosition(position) {
+      const { y } = toScreenPoint(projectPosition(position), camera.get(), view);
+      const overlap = y - (view.height - insets.bottom - REVEAL_MARGIN);
+      if (overlap > 0) moveTo(panCamera(camera.get(), 0, -overlap, view));
+    },
+    /** Zooms in far enough to split a cluster, and further while all of its members fit. */
+    expandCluster({ point, listMembers, getExpansionZoom }) {
+      const zoom = Math.max(fitCamera(listMembers(), view, insets).zoom - 0.3, getExpansionZoom());
       moveTo(centerCamera(point, Math.floor(zoom), view, insets));
     },
   };

@@ -1,14 +1,19 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { projectPosition } from './rendering/camera';
+import { createMarkerIndex } from './rendering/marker-index';
 
 function getMarkerVariant({ marker, listMembers }) {
   if (listMembers) return 'cluster';
   return marker.isSmall ? 'small' : 'regular';
 }
 
-/** A shared value with `{point, picture}` for the markers and clusters in and near the view. */
-export function useMarkerSprites({ viewportStore, queryMarkers, getMarkerPicture }) {
+/** `markerSprites` is a shared value with `{point, picture}` for what is in and near the view. */
+export function useMarkers({ markers, isClustered, viewportStore, getMarkerPicture }) {
+  const queryMarkers = useMemo(
+    () => createMarkerIndex(markers, isClustered),
+    [markers, isClustered],
+  );
   const sprites = useSharedValue([]);
   useEffect(() => {
     let previousKey = null;
@@ -29,7 +34,7 @@ export function useMarkerSprites({ viewportStore, queryMarkers, getMarkerPicture
     updateSprites();
     return viewportStore.subscribe(updateSprites);
   }, [viewportStore, queryMarkers, getMarkerPicture, sprites]);
-  return sprites;
+  return { markerSprites: sprites, queryMarkers };
 }
 
 /** A shared value with the world point of `position`, or null. It glides there in `durationMs`. */

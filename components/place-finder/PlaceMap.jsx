@@ -30,7 +30,6 @@ export function PlaceMap({ resource, search, closures, location, now, filterBar,
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const bottom = useBottomInset();
-  const [headerHeight, setHeaderHeight] = useState(FILTER_BAR_HEIGHT);
   const [cardHeight, setCardHeight] = useState(0);
   const [address, setAddress] = useState(null);
   const [sharedAddressIds, setSharedAddressIds] = useState([]);
@@ -69,11 +68,7 @@ export function PlaceMap({ resource, search, closures, location, now, filterBar,
 
   return (
     <View role="main" className="flex-1 bg-background">
-      <View
-        pointerEvents="box-none"
-        style={{ ...OVERLAY_STYLE, top, paddingTop: 14 }}
-        onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
-      >
+      <View pointerEvents="box-none" style={{ ...OVERLAY_STYLE, top, paddingTop: 14 }}>
         <View
           accessible
           role="heading"
@@ -96,7 +91,7 @@ export function PlaceMap({ resource, search, closures, location, now, filterBar,
         ref={mapRef}
         isClustered
         accessibilityLabel={t('map.mapLabel')}
-        insets={{ top: top + headerHeight, bottom: bottom + (selectedPlace ? cardHeight : 0) }}
+        insets={{ top: top + FILTER_BAR_HEIGHT, bottom: bottom + (selectedPlace ? cardHeight : 0) }}
         markers={markers}
         selectedMarkerId={selectedPlaceId}
         lines={lines}

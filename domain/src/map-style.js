@@ -7,7 +7,7 @@ export const MAP_PALETTES = {
     campus: '#e7e9f2',
     park: '#cfe8d2',
     pitch: '#bfe0c6',
-    plaza: '#f8f9fb',
+    plaza: '#f4f1ea',
     water: '#b9d7f5',
     building: '#dde2eb',
     path: '#fafbfd',

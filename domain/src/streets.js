@@ -119,7 +119,8 @@ export function locateAddress(streets, address) {
     const match = isNameStart && findStreetAt(getLookup(streets), tokens, start);
     if (match) {
       const nextToken = tokens.slice(match.end).find((token) => token !== ',') ?? '';
-      return locateOnStreet(match.street, isNumberToken(nextToken) ? nextToken : null);
+      const isHouseNumber = isNumberToken(nextToken) && !POSTCODE_PATTERN.test(nextToken);
+      return locateOnStreet(match.street, isHouseNumber ? nextToken : null);
     }
   }
   return null;

@@ -26,6 +26,7 @@ export function recordFrame(scene) {
     if (base) drawBase(canvas, scene);
     let previous = { x: 0, y: 0 };
     for (const { point, picture } of sprites) {
+      if (!point || !picture) continue;
       const { x, y } = toScreenPoint(point, camera, view);
       if (Math.max(-x, -y, x - view.width, y - view.height) > SPRITE_REACH) continue;
       canvas.translate(x - previous.x, y - previous.y);

@@ -21,6 +21,7 @@ function toItem(index, { properties, geometry }) {
   return {
     point,
     marker: { text: String(properties.point_count) },
+    getExpansionZoom: () => index.getClusterExpansionZoom(properties.cluster_id),
     listMembers: () =>
       index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties.marker),
   };
@@ -28,7 +29,7 @@ function toItem(index, { properties, geometry }) {
 
 /**
  * Returns `queryMarkers(camera, view)`, which lists `{point, marker}` for what is in or near the
- * view, in drawing order. A cluster also has `listMembers`.
+ * view, in drawing order. A cluster also has `listMembers` and `getExpansionZoom`.
  */
 export function createMarkerIndex(markers, isClustered) {
   const isClusterable = (marker) => isClustered && !marker.isUnclustered;
