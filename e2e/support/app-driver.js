@@ -49,13 +49,12 @@ export async function createAppDriver(page, { appUrl, backend }) {
   const routeConnection = (type) =>
     setBackendHandler(type === 'none' && ((route) => route.abort('internetdisconnected')));
 
-  async function setConnectionType(type) {
-    await routeConnection(type);
-    await page.evaluate((connectionType) => {
+  const reportConnectionType = (type) =>
+    page.evaluate((connectionType) => {
       localStorage.setItem('connectionType', connectionType);
       navigator.connection.dispatchEvent(new Event('change'));
     }, type);
-  }
+  const setConnectionType = (type) => routeConnection(type).then(() => reportConnectionType(type));
 
   async function writeStorage(items) {
     const blankUrl = `${appUrl}/blank`;
@@ -93,7 +92,7 @@ export async function createAppDriver(page, { appUrl, backend }) {
       return this.open(path, { connectionType: 'none' });
     },
     /** Keeps the connection up but lets it pass nothing, until `goOnline`. */
-    stallConnection: () => setBackendHandler(() => {}),
+    stallConnection: () => setBackendHandler(() => {}).then(() => reportConnectionType('wifi')),
 
     /** `active` or `background`. */
     setAppState: (appState) =>

@@ -3,8 +3,9 @@ const IGNORED_MESSAGES = [
   /^Failed to load resource/,
   // Software rendering in headless Chromium.
   /GL Driver Message|software WebGL/,
-  // Only the development builds of react-native-web and react-native-modal log these.
+  // Only the development builds of the libraries log these.
   /props\.pointerEvents is deprecated|Accessing element\.ref/,
+  /^\[Reanimated\] Reduced motion setting|^\[legend-list\] No unused container/,
 ];
 
 /** A list that receives the uncaught exceptions, errors and warnings of every page in `context`. */

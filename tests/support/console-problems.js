@@ -1,7 +1,8 @@
 import { format } from 'node:util';
 
-// Only React Native's development build logs these, about moti and react-native-modal.
-const IGNORED_MESSAGE = /^(SafeAreaView|InteractionManager) has been deprecated/;
+// Only development builds log these, from inside moti, react-native-modal and LegendList.
+const IGNORED_MESSAGE =
+  /^(SafeAreaView|InteractionManager) has been deprecated|^\[legend-list\] No unused container/;
 
 /** Fails the test unless this list is empty at its end. Splice out the messages that it expects. */
 export const consoleProblems = [];
