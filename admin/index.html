@@ -5,7 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="color-scheme" content="light dark" />
     <meta name="robots" content="noindex" />
-    <link rel="icon" href="/src/ui/mark.svg" type="image/svg+xml" />
+    <link rel="icon" href="/src/ui/mark.png" type="image/png" />
     <title>Kapualj – hivatali felület</title>
   </head>
   <body>

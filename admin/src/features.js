@@ -27,10 +27,10 @@ export const features = [
   eventsFeature,
   placesFeature,
   surveysFeature,
-  reportsFeature,
   doorFeature,
   ordersFeature,
   salesFeature,
+  reportsFeature,
   accountsFeature,
   settingsFeature,
 ];

@@ -1,13 +1,4 @@
-import axe from 'axe-core';
-
-/** Runs in the page. Colours are measured only once their transitions have ended. */
-async function findViolations() {
-  await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
-  const transitions = document.getAnimations().filter((item) => item instanceof CSSTransition);
-  await Promise.allSettled(transitions.map(({ finished }) => finished));
-  const { violations } = await window.axe.run();
-  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-}
+import { findAccessibilityViolations } from './axe.js';
 
 /** Drives the built back office, which the test backend serves. */
 export function createAdminDriver(page, backend) {
@@ -58,15 +49,9 @@ export function createAdminDriver(page, backend) {
 
     /** What axe-core reports on the current page, in the dark and then in the light theme. */
     async findAccessibilityViolations() {
-      await page.evaluate(axe.source);
-      const violations = [];
-      for (const colorScheme of ['dark', 'light']) {
-        await setColorScheme(colorScheme);
-        violations.push(
-          ...(await page.evaluate(findViolations)).map((text) => `${colorScheme} ${text}`),
-        );
-      }
-      return violations;
+      // A toast that starts to fade during the check would be measured half transparent.
+      await page.emulateMedia({ reducedMotion: 'reduce' });
+      return findAccessibilityViolations(page, setColorScheme);
     },
   };
 }

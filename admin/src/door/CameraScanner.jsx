@@ -7,22 +7,22 @@ import { enableSound } from './scan-feedback.js';
 
 const SCANS_PER_SECOND = 10;
 // A code counts again only after about two seconds out of view, or holding it up would refuse it.
-const EMPTY_FRAMES_BEFORE_REPEAT = 2 * SCANS_PER_SECOND;
+const FRAMES_BEFORE_REPEAT = 2 * SCANS_PER_SECOND;
 
 function createScanner(video, onScan) {
-  let lastText;
-  let emptyFrameCount = 0;
+  const lastFrameByText = new Map();
+  let frameNumber = 0;
 
   function handleDecode({ data }) {
-    if (!data) return;
-    if (data !== lastText || emptyFrameCount >= EMPTY_FRAMES_BEFORE_REPEAT) onScan(data);
-    lastText = data;
-    emptyFrameCount = 0;
+    const lastFrame = lastFrameByText.get(data) ?? -Infinity;
+    frameNumber += 1;
+    lastFrameByText.set(data, frameNumber);
+    if (data && frameNumber - lastFrame > FRAMES_BEFORE_REPEAT) onScan(data);
   }
 
   return new QrScanner(video, handleDecode, {
     maxScansPerSecond: SCANS_PER_SECOND,
-    onDecodeError: () => (emptyFrameCount += 1),
+    onDecodeError: () => (frameNumber += 1),
   });
 }
 
@@ -41,6 +41,10 @@ export function CameraScanner({ onScan }) {
       wakeLockRef.current?.release();
     };
   }, [onScan]);
+
+  useEffect(() => {
+    if (camera.isSuccess) videoRef.current.scrollIntoView({ block: 'nearest' });
+  }, [camera.isSuccess]);
 
   async function keepScreenAwake() {
     // A phone in battery saver mode refuses, and dims as usual.

@@ -6,8 +6,8 @@ export const doorFeature = {
   roles: ['check_in', 'box_office'],
   menuItems: [{ label: 'Beléptetés', path: '/door', icon: ScannerIcon }],
   routes: [
-    { path: '/door', component: loadLazily(() => import('./DoorEventList.jsx'), 'DoorEventList') },
-    { path: '/door/:id', component: loadLazily(() => import('./DoorPage.jsx'), 'DoorPage') },
+    { path: '/door', component: loadLazily(() => import('./door-pages.js'), 'DoorEventList') },
+    { path: '/door/:id', component: loadLazily(() => import('./door-pages.js'), 'DoorPage') },
   ],
   dashboardCards: [TodayEventsCard],
   notices: [loadLazily(() => import('./UploadNotice.jsx'), 'UploadNotice')],

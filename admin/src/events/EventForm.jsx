@@ -1,8 +1,8 @@
-import { eventInputSchema } from '@kapualj/domain/events';
+import { eventInputSchema, hasEventEnded } from '@kapualj/domain/events';
 import SalesIcon from '@mui/icons-material/BarChartRounded';
-import { Alert, Button } from '@mui/material';
+import { Alert, Button, Stack } from '@mui/material';
 import { AutocompleteInput, ReferenceInput, TextInput, useRecordContext } from 'react-admin';
-import { Link, Navigate, useParams } from 'react-router';
+import { Link, Navigate, useNavigate, useParams } from 'react-router';
 import { DateTimeInput } from '../form/DateTimeInput.jsx';
 import { DraftInput } from '../form/DraftInput.jsx';
 import { FieldRow } from '../form/FieldRow.jsx';
@@ -10,6 +10,7 @@ import { ImageUploadInput } from '../form/ImageUploadInput.jsx';
 import { RecordForm } from '../form/RecordForm.jsx';
 import { useHasRole } from '../session/session-store.js';
 import { Section } from '../ui/Section.jsx';
+import { getListPath } from '../ui/list-path.js';
 import { CancelEventButton } from './CancelEventButton.jsx';
 import { CategoryInput } from './CategoryInput.jsx';
 import { DuplicateEventButton } from './DuplicateEventButton.jsx';
@@ -19,13 +20,23 @@ const DEFAULT_VALUES = { ticketTypes: [], isDraft: true };
 
 const formatPlace = ({ name, address }) => (address ? `${name} (${address})` : name);
 
+function getListState(event) {
+  if (event.isDraft) return 'draft';
+  return hasEventEnded(event, Date.now()) ? 'past' : 'upcoming';
+}
+
 function EventActions() {
   const event = useRecordContext();
   const hasSalesActions = useHasRole('box_office') && !event.isDraft;
   return (
     <>
       {hasSalesActions && (
-        <Button startIcon={<SalesIcon />} component={Link} to={`/sales/${event.id}`}>
+        <Button
+          variant="outlined"
+          startIcon={<SalesIcon />}
+          component={Link}
+          to={`/sales/${event.id}`}
+        >
           Eladások
         </Button>
       )}
@@ -55,8 +66,27 @@ function EventNotice() {
   );
 }
 
+function EventAside() {
+  return (
+    <Stack spacing={2.5}>
+      <Section title="Közzététel">
+        <DraftInput />
+      </Section>
+      <Section title="Kép">
+        <ImageUploadInput source="imageUrl" label="Borítókép" />
+        <TextInput
+          source="imageAlt"
+          label="A kép leírása"
+          helperText="Ezt olvassa fel a telefon a látássérült lakóknak."
+        />
+      </Section>
+    </Stack>
+  );
+}
+
 export function EventForm() {
   const { id = '' } = useParams();
+  const navigate = useNavigate();
   if (!useHasRole('editor')) return <Navigate replace to={`/sales/${id}`} />;
   return (
     <RecordForm
@@ -66,6 +96,8 @@ export function EventForm() {
       schema={eventInputSchema}
       defaultValues={DEFAULT_VALUES}
       actions={<EventActions />}
+      onSaved={(event) => navigate(getListPath('events', { state: getListState(event) }))}
+      aside={<EventAside />}
       deleteWarning={({ hasOrders }) =>
         !hasOrders && 'Az esemény a jegytípusaival együtt végleg törlődik.'
       }
@@ -92,17 +124,6 @@ export function EventForm() {
         </ReferenceInput>
       </Section>
       <TicketTypesSection />
-      <Section title="Kép">
-        <ImageUploadInput source="imageUrl" label="Borítókép" />
-        <TextInput
-          source="imageAlt"
-          label="A kép leírása"
-          helperText="Ezt olvassa fel a telefon a látássérült lakóknak."
-        />
-      </Section>
-      <Section title="Közzététel">
-        <DraftInput />
-      </Section>
     </RecordForm>
   );
 }

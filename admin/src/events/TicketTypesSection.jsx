@@ -15,14 +15,14 @@ function TicketTypeRow({ index, sold = 0, onRemove }) {
   const source = `ticketTypes.${index}`;
   return (
     <Stack role="group" aria-label={`${index + 1}. jegytípus`} direction="row" spacing={1}>
-      <FieldRow>
+      <FieldRow sx={{ gridTemplateColumns: { sm: '3fr 2fr 2fr' } }}>
         <TextInput source={`${source}.name`} label="Megnevezés" placeholder="Felnőtt" />
         <IntegerInput source={`${source}.priceHuf`} label="Ár" unit="Ft" />
         <IntegerInput
           source={`${source}.capacity`}
           label="Darabszám"
           unit="db"
-          helperText={sold > 0 ? `Eladva vagy lefoglalva: ${formatNumber(sold)}` : undefined}
+          helperText={sold > 0 ? `Foglalt: ${formatNumber(sold)}` : undefined}
         />
       </FieldRow>
       <IconButton

@@ -7,8 +7,8 @@ import { PickerTextField } from './PickerTextField.jsx';
 import { parseLocalDateTime } from './typed-values.js';
 
 const REPEATED_TIME_LABELS = [
-  (time) => `Az első ${time} (még nyári időszámítás)`,
-  (time) => `A második ${time} (már téli időszámítás)`,
+  (time) => `Az első ${time} (nyári idő)`,
+  (time) => `A második ${time} (téli idő)`,
 ];
 
 const isInstant = (value) => /T.*Z$/.test(value) && !Number.isNaN(Date.parse(value));

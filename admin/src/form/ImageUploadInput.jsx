@@ -40,9 +40,10 @@ export function ImageUploadInput({
   maxCount,
 }) {
   const { id, field, fieldState } = useInput({ source });
+  const { value, onChange, ref: setFocusTarget } = field;
   const fileInputRef = useRef(null);
-  const urls = [field.value].flat().filter(Boolean);
-  const setUrls = (newUrls) => field.onChange(maxCount ? newUrls : (newUrls.at(-1) ?? ''));
+  const urls = [value].flat().filter(Boolean);
+  const setUrls = (newUrls) => onChange(maxCount ? newUrls : (newUrls.at(-1) ?? ''));
 
   const upload = useMutation({
     mutationKey: ['upload'],
@@ -95,7 +96,7 @@ export function ImageUploadInput({
           />
         ))}
         <Button
-          ref={field.ref}
+          ref={setFocusTarget}
           variant="outlined"
           startIcon={<AddPhotoIcon />}
           loading={upload.isPending}

@@ -23,9 +23,14 @@ function ConflictAlert({ error, onMerge }) {
     <Alert severity="warning">
       {error.message} Töltse be a friss változatot: az Ön által átírt mezők megmaradnak, a többi
       frissül. Ezután nézze át, és mentse újra.
-      <Button color="inherit" variant="outlined" onClick={onMerge} sx={{ display: 'flex', mt: 1 }}>
-        Friss változat betöltése
-      </Button>
+      <ActionRow sx={{ mt: 1 }}>
+        <Button color="inherit" variant="outlined" onClick={onMerge}>
+          Friss változat betöltése
+        </Button>
+        <Button color="inherit" href={window.location.href} target="_blank">
+          Megnézem új lapon
+        </Button>
+      </ActionRow>
     </Alert>
   );
 }

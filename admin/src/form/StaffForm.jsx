@@ -1,5 +1,5 @@
 import { Stack } from '@mui/material';
-import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { Form, useRefresh } from 'react-admin';
 import { useFormContext } from 'react-hook-form';
 import { LeaveWarning } from './LeaveWarning.jsx';
@@ -50,7 +50,7 @@ export function StaffForm({
     pristineValuesRef.current !== null &&
     !isSameValue(pristineValuesRef.current, formRef.current.getValues());
 
-  useEffect(() => {
+  const showNewerRecord = useEffectEvent(() => {
     if (
       isSameValue(record, state.source) ||
       record?.version < state.source?.version ||
@@ -60,6 +60,7 @@ export function StaffForm({
     pristineValuesRef.current = null;
     setState(createState(record));
   });
+  useEffect(() => showNewerRecord(), [record]);
 
   async function saveValues(values) {
     setError(null);

@@ -1,4 +1,5 @@
 import { Button, Typography } from '@mui/material';
+import { useResetErrorBoundaryOnLocationChange } from 'react-admin';
 import { Link } from 'react-router';
 import { EmptyState } from '../ui/EmptyState.jsx';
 import { Page } from '../ui/Page.jsx';
@@ -16,7 +17,8 @@ export function NotFoundPage() {
   );
 }
 
-export function CrashPage() {
+export function CrashPage({ resetErrorBoundary }) {
+  useResetErrorBoundaryOnLocationChange(resetErrorBoundary);
   return (
     <StandalonePage title="Hiba történt">
       <Typography>
@@ -25,6 +27,7 @@ export function CrashPage() {
       <Button variant="contained" onClick={() => window.location.reload()}>
         Oldal újratöltése
       </Button>
+      <Button onClick={() => window.history.back()}>Vissza az előző oldalra</Button>
     </StandalonePage>
   );
 }

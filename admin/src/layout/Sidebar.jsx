@@ -19,6 +19,7 @@ const menuItemStyle = {
   borderRadius: '22px',
   typography: 'button',
   color: 'text.secondary',
+  '@media (pointer: fine)': { minHeight: 40 },
   '&:hover': { bgcolor: 'action.hover' },
   '&.active': { bgcolor: 'fill.blue', color: 'common.white' },
 };
@@ -47,7 +48,6 @@ export function Sidebar({ onNavigate }) {
         width: 256,
         height: '100%',
         p: 2,
-        overflowY: 'auto',
         bgcolor: 'background.card',
         borderRight: 1,
         borderColor: 'divider',
@@ -56,7 +56,7 @@ export function Sidebar({ onNavigate }) {
       <Box sx={{ p: 1 }}>
         <Wordmark />
       </Box>
-      <Stack component="nav" aria-label="Főmenü" sx={{ flex: 1 }}>
+      <Stack component="nav" aria-label="Főmenü" sx={{ flex: 1, m: -1, p: 1, overflowY: 'auto' }}>
         {[DASHBOARD_ITEM, ...featureItems].map(({ label, path, icon: Icon }) => (
           <ButtonBase
             key={path}

@@ -11,6 +11,7 @@ const COLUMNS = [
   BUYER_COLUMN,
   {
     label: 'Esemény',
+    shownFrom: 'sm',
     render: ({ event, items }) => (
       <RecordSummary
         title={event.title}

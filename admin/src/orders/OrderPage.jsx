@@ -41,7 +41,7 @@ const PAYMENT_COLUMNS = [
       <RecordSummary title={formatDateTime(createdAt)} caption={paymentRef} />
     ),
   },
-  { ...AMOUNT_COLUMN, isSecondary: true },
+  AMOUNT_COLUMN,
   { label: 'Állapot', render: ({ status }) => <StatusChip {...PAYMENT_STATUS_CHIPS[status]} /> },
 ];
 

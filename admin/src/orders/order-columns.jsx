@@ -56,6 +56,7 @@ export const BUYER_COLUMN = {
 
 export const AMOUNT_COLUMN = {
   label: 'Összeg',
+  shownFrom: 'sm',
   align: 'right',
   render: ({ amountHuf }) => formatPriceHuf(amountHuf),
 };

@@ -17,7 +17,7 @@ const createGlow = (position) =>
   `radial-gradient(560px circle at ${position}, ${alpha(FILL_COLORS.blue, 0.09)}, transparent)`;
 
 const createGlobalStyles = (focusRing) => ({
-  // Keeps a focused field clear of the sticky header and save bar.
+  // Keeps a focused field clear of the sticky save bar.
   html: { scrollPaddingBlock: '80px 200px' },
   body: {
     backgroundImage: [createGlow('100% 0'), createGlow('15% 100%')].join(),
@@ -65,6 +65,7 @@ export function createComponentOverrides(colors) {
     }),
     MuiTextField: { defaultProps: INPUT_PROPS },
     MuiFormControl: { defaultProps: INPUT_PROPS },
+    MuiFormHelperText: overrideRoot({ marginBottom: 4 }),
     MuiOutlinedInput: {
       styleOverrides: {
         root: { borderRadius: 14, backgroundColor: colors.raised },
@@ -117,7 +118,12 @@ export function createComponentOverrides(colors) {
       backgroundColor: colors.accentTint,
     }),
     MuiSkeleton: { styleOverrides: { rounded: { borderRadius: 16 } } },
+    RaPasswordInput: { defaultProps: { size: 'medium' } },
     RaSimpleFormIterator: { defaultProps: { fullWidth: true } },
-    RaNotification: { defaultProps: { anchorOrigin: { vertical: 'top', horizontal: 'center' } } },
+    MuiSnackbarContent: overrideRoot({ borderRadius: 16, fontWeight: 500 }),
+    RaNotification: overrideRoot({
+      '& .RaNotification-success': createFill(FILL_COLORS.green),
+      '& .RaNotification-error': createFill(FILL_COLORS.red),
+    }),
   };
 }

@@ -3,6 +3,7 @@ import { Box, IconButton, Stack, Typography } from '@mui/material';
 import { Link } from 'react-router';
 import { ActionRow } from './ActionRow.jsx';
 import { TwoToneTitle } from './TwoToneTitle.jsx';
+import { getReturnPath } from './list-path.js';
 
 const backButtonStyle = {
   width: 48,
@@ -21,7 +22,7 @@ export function Page({ eyebrow, title, actions, backPath, children }) {
           {backPath && (
             <IconButton
               component={Link}
-              to={backPath}
+              to={getReturnPath(backPath)}
               aria-label="Vissza"
               color="primary"
               sx={backButtonStyle}

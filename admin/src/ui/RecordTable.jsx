@@ -9,9 +9,9 @@ import {
 } from '@mui/material';
 import { Link as RouterLink, useNavigate } from 'react-router';
 
-const getCellProps = ({ align, isSecondary }) => ({
+const getCellProps = ({ align, isSecondary, shownFrom = isSecondary && 'lg' }) => ({
   align,
-  sx: isSecondary ? { display: { xs: 'none', lg: 'table-cell' } } : undefined,
+  sx: shownFrom ? { display: { xs: 'none', [shownFrom]: 'table-cell' } } : undefined,
 });
 
 function RecordRow({ record, columns, path }) {
@@ -47,11 +47,16 @@ function RecordRow({ record, columns, path }) {
 
 /**
  * A column is `{label, render(record), align, isSecondary}`; a narrow screen hides the secondary
- * ones. With `getPath(record)`, a row opens that path. `isFlush` aligns it with a section's title.
+ * ones, or those below their `shownFrom` breakpoint. With `getPath(record)`, a row opens that path.
+ * `isFlush` aligns the table with a section's title.
  */
 export function RecordTable({ columns, records, getPath, isFlush }) {
   return (
-    <TableContainer sx={isFlush ? { mx: -2, width: 'auto' } : undefined}>
+    // Without links in it, a table that scrolls sideways could not be reached by keyboard.
+    <TableContainer
+      tabIndex={getPath ? undefined : 0}
+      sx={isFlush ? { mx: -2, width: 'auto' } : undefined}
+    >
       <Table>
         <TableHead>
           <TableRow>

@@ -12,6 +12,7 @@ import { ListFilters } from './ListFilters.jsx';
 import { Page } from './Page.jsx';
 import { ErrorState, LoadingState } from './QueryState.jsx';
 import { RecordTable } from './RecordTable.jsx';
+import { useRememberedFilters } from './list-path.js';
 
 const PAGE_SIZE = 25;
 
@@ -63,6 +64,7 @@ export function ListTable({ columns, emptyText = 'Itt még nincs tétel.', getPa
 export function ResourceList(props) {
   const { eyebrow, title, backPath, actions, createLabel, searchLabel, tabs, filters } = props;
   const resource = useResourceContext(props);
+  useRememberedFilters();
   const pageActions = (
     <>
       {actions}
@@ -85,7 +87,6 @@ export function ResourceList(props) {
       filterDefaultValues={props.filterDefaultValues}
       // The page shows a failure in place, so react-admin's toast is switched off.
       queryOptions={{ onError() {}, refetchInterval: props.refetchInterval }}
-      // A search can hold a resident's name, which must not stay in the browser's storage.
       storeKey={false}
     >
       <Page eyebrow={eyebrow} title={title} backPath={backPath} actions={pageActions}>

@@ -1,5 +1,5 @@
 import { Box, Stack, Typography } from '@mui/material';
-import markUrl from './mark.svg';
+import markUrl from './mark.png';
 
 export function Wordmark() {
   return (

@@ -8,6 +8,7 @@ const LABEL_SOURCES = {
   events: sql`title FROM events`,
   news: sql`title FROM news`,
   places: sql`name FROM places`,
+  'report-replies': sql`title FROM report_replies`,
   reports: sql`reference_number FROM reports`,
   surveys: sql`title FROM surveys`,
   topics: sql`name FROM topics`,
