@@ -30,6 +30,8 @@ export async function startWorker(context, { isCronEnabled = true } = {}) {
         pgPool,
         concurrency,
         noHandleSignals: true,
+        // Only the batched path retries after a lost connection; the other one ends the process.
+        preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
         logger: createWorkerLogger(logger),
         taskList: Object.fromEntries(
           tasks.map((task) => [
@@ -43,8 +45,14 @@ export async function startWorker(context, { isCronEnabled = true } = {}) {
       }),
     );
   }
+  let isStopping = false;
+  // The unhandled rejection ends the process, so that its supervisor starts a working one.
+  Promise.race(runners.map(({ promise }) => promise)).then(() => {
+    if (!isStopping) throw new Error('A job runner stopped unexpectedly');
+  });
   await recordHeartbeat(context);
   return async function stopWorker() {
+    isStopping = true;
     await Promise.all(runners.map((runner) => runner.stop()));
     await pgPool.end();
   };
