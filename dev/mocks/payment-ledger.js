@@ -78,6 +78,12 @@ export function createPaymentLedger() {
   return {
     addPayment,
     findPayment: (id) => paymentsById.get(id) ?? restoreSamplePayment(id),
+    /** Ends every open payment's window now, without a callback. */
+    expireOpenPayments() {
+      for (const payment of [...paymentsById.values()].filter(isPaymentOpen)) {
+        payment.status = 'Expired';
+      }
+    },
     listPayments: () =>
       [...paymentsById.values()].map((payment) => ({
         orderId: payment.requestId.slice(0, ORDER_ID_LENGTH),

@@ -33,6 +33,7 @@ export function createPaymentMock({ getBaseUrl }) {
 
   return {
     refuseRefunds,
+    expireOpenPayments: ledger.expireOpenPayments,
     listPayments: ledger.listPayments,
     setCallbackDelays: callbacks.setCallbackDelays,
     sendCallback: callbacks.sendCallback,

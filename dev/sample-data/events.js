@@ -11,7 +11,7 @@ import { storeCoverArt } from './cover-art.js';
 import { SAMPLE_EVENTS } from './event-list.js';
 import { seedOrders } from './orders.js';
 
-function getEventTimes(clock, { schedule: [dayOffset, time, hours], extraDayCount = 0 }) {
+export function getEventTimes(clock, { schedule: [dayOffset, time, hours], extraDayCount = 0 }) {
   const getStartMs = (dayCount) => {
     const date = addCalendarDays(toCalendarDate(clock.now()), dayCount);
     return resolveLocalDateTime(`${date}T${time}`)[0].getTime();

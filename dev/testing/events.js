@@ -1,10 +1,10 @@
 import { DAY_MS, HOUR_MS } from '@kapualj/domain/budapest-time';
 import { eventInputSchema } from '@kapualj/domain/events';
-import { getInstantFromNow } from '@kapualj/server/clock';
+import { getInstantFromNow, systemClock } from '@kapualj/server/clock';
 import { createEvent } from '@kapualj/server/events/edit-event';
 import { invalidateEvent } from '@kapualj/server/events/seats';
 import { getSuccessBody } from './http-client.js';
-import { createTestPlace } from './places.js';
+import { createPlaceInput, createTestPlace } from './places.js';
 
 /**
  * A valid body for `POST /staff/events`: a two-hour concert in a week, with 100 seats at 3,500 Ft.
@@ -18,11 +18,11 @@ export async function createEventInput(backend, overrides = {}) {
     title: 'Próbakoncert',
     description: 'Kamarazene a nagyteremben.',
     category: 'Koncert',
-    startsAt: startsAt.toISOString(),
     endsAt: new Date(startsAt.getTime() + 2 * HOUR_MS).toISOString(),
     placeId: overrides.placeId ?? (await createTestPlace(backend)).id,
     ticketTypes: [createTicketType()],
     ...overrides,
+    startsAt: startsAt.toISOString(),
   };
 }
 
@@ -39,6 +39,15 @@ export async function createTestEvent(backend, overrides) {
   const event = await createEvent(backend.context, input);
   await invalidateEvent(backend.context, event.id);
   return event;
+}
+
+/** Creates a place and an event through the API of a server process, as `editor`. */
+export async function postTestEvent(editor, overrides) {
+  const { district } = await getSuccessBody(editor.get('/config'));
+  const context = { clock: systemClock, districtMap: district };
+  const place = await getSuccessBody(editor.post('/staff/places', createPlaceInput({ context })));
+  const input = await createEventInput({ context }, { placeId: place.id, ...overrides });
+  return getSuccessBody(editor.post('/staff/events', input));
 }
 
 /** Each ticket type's `remainingCount`, as a guest reads it. */

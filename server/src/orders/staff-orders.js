@@ -1,5 +1,6 @@
 import { idSchema } from '@kapualj/domain/common-schemas';
 import { parseQrPayload } from '@kapualj/domain/qr-payload';
+import { normalizeSearchText } from '@kapualj/domain/search-text';
 import { parseTicketCode } from '@kapualj/domain/tickets';
 import { buildSearchCondition, sql } from '../database/sql.js';
 import { assertFound } from '../http/api-error.js';
@@ -8,6 +9,14 @@ import { TICKET_COLUMNS } from '../tickets/ticket-store.js';
 import { ORDER_COLUMNS, queryOrderPage } from './order-store.js';
 
 const STAFF_ORDER_COLUMNS = sql`${ORDER_COLUMNS}, ${BUYER_JSON} AS buyer`;
+
+/** The trigram index finds one or two letters only at the start of a word. */
+function buildBuyerCondition(query) {
+  const text = normalizeSearchText(query);
+  return /^[a-z0-9]{1,2}$/.test(text)
+    ? sql`search_text LIKE ${`${text}%`} OR search_text LIKE ${`% ${text}%`}`
+    : buildSearchCondition(sql`search_text`, query);
+}
 
 /** An exact identifier wins. A name such as `Hegedus2` may also have the form of a ticket code. */
 async function buildOrderSearchCondition({ database }, query) {
@@ -18,7 +27,7 @@ async function buildOrderSearchCondition({ database }, query) {
     UNION ALL SELECT order_id FROM tickets WHERE id = ${parseQrPayload(query)?.ticketId ?? null}`);
   return match
     ? sql`id = ${match.id}`
-    : sql`user_id IN (SELECT id FROM users WHERE ${buildSearchCondition(sql`search_text`, query)})`;
+    : sql`user_id IN (SELECT id FROM users WHERE ${buildBuyerCondition(query)})`;
 }
 
 export async function listStaffOrders(context, { q, eventId, ...selection }) {
