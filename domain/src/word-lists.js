@@ -1,5 +1,6 @@
 const PARAGRAPH_BOUNDARY = /(?=<p[\s>])|(?<=<\/p>)/i;
-const LIST_PARAGRAPH_START = /^<p\s[^<>]*?mso-list:\s*l(\d+)\s+level(\d)[^<>]*>/i;
+const PARAGRAPH_START_TAG = /^<p\s[^<>]*>/i;
+const LIST_STYLE = /mso-list:\s*l(\d+)\s+level(\d)/i;
 const MARKER_START = /<!(?:--)?\[if !supportLists\](?:--)?>/i;
 const MARKER_END = /<!(?:--)?\[endif\](?:--)?>/i;
 const NUMBERED_MARKER = /^\s*\(?[0-9a-z]+[.)]/i;
@@ -12,9 +13,10 @@ function splitOnce(html, separator) {
 }
 
 function parseListItem(paragraph) {
-  const match = LIST_PARAGRAPH_START.exec(paragraph);
+  const [startTag] = PARAGRAPH_START_TAG.exec(paragraph) ?? [''];
+  const match = LIST_STYLE.exec(startTag);
   if (!match) return null;
-  const innerHtml = paragraph.slice(match[0].length).replace(/<\/p>$/i, '');
+  const innerHtml = paragraph.slice(startTag.length).replace(/<\/p>$/i, '');
   const [prefix, rest] = splitOnce(innerHtml, MARKER_START);
   const [marker, content] = rest === innerHtml ? ['', rest] : splitOnce(rest, MARKER_END);
   return {

@@ -11,6 +11,7 @@ export const newsFeature = {
   errorMessages: {
     line_too_short: 'Jelöljön ki legalább két pontot a térképen.',
     ends_before_start: 'A lezárás vége legyen későbbi a kezdeténél.',
+    html_too_deep: 'A szövegben túl sok egymásba ágyazott felsorolás vagy táblázat van.',
     unknown_topic: 'Az egyik témát időközben törölték. Vegye le a hírről.',
   },
 };

@@ -5,7 +5,7 @@ import {
   tripSchema,
 } from '@kapualj/domain/transport';
 import { z } from 'zod';
-import { GatewayError, parseGatewayJson, sendGatewayRequest } from './gateway-request.js';
+import { parseGatewayJson, sendGatewayRequest } from './gateway-request.js';
 import {
   parseAlerts,
   parseDepartures,
@@ -17,15 +17,17 @@ import {
 export const TRANSPORT_TIMEOUT_MS = 4000;
 const DEPARTURE_WINDOW_MINUTES = 60;
 
-/** Converts a response's `data` and checks the result. An unknown stop or trip gives `null`. */
+/** Converts a successful response's `data` and checks the result. */
 const createResponseSchema = (parseData, resultSchema) =>
-  z.union([
-    z.object({ status: z.enum(['NOT_FOUND', 'NOT_OPERATING']) }).transform(() => null),
-    z
-      .object({ status: z.literal('OK'), data: z.unknown() })
-      .transform(({ data }) => parseData(data))
-      .pipe(resultSchema),
-  ]);
+  z
+    .object({ status: z.literal('OK'), data: z.unknown() })
+    .transform(({ data }) => parseData(data))
+    .pipe(resultSchema);
+
+// An unknown stop or trip gives `null`.
+const notFoundSchema = z
+  .object({ status: z.enum(['NOT_FOUND', 'NOT_OPERATING']) })
+  .transform(() => null);
 
 const platformListSchema = z.array(stopSchema.loose());
 
@@ -36,8 +38,10 @@ const RESPONSE_SCHEMAS = {
   'arrivals-and-departures-for-stop': createResponseSchema(
     parseDepartures,
     departureListSchema.pick({ items: true, alerts: true }),
+  ).or(notFoundSchema),
+  'trip-details': createResponseSchema(parseTrip, tripSchema.omit({ fetchedAt: true })).or(
+    notFoundSchema,
   ),
-  'trip-details': createResponseSchema(parseTrip, tripSchema.omit({ fetchedAt: true })),
 };
 
 /** The client of BKK FUTÁR. `url` ends in `/otp/api/where`. */

@@ -1,10 +1,13 @@
 import { convertWordLists } from '@kapualj/domain/word-lists';
 import sanitizeHtml from 'sanitize-html';
+import { ApiError } from '../http/api-error.js';
 import { getImageUrls } from '../images/image-store.js';
 
 const STORED_IMAGE_PATH = /\/images\/([0-9a-f-]{36})\/\w+\.webp$/;
 // Word separates paragraphs with empty ones.
 const EMPTY_PARAGRAPH = /<p>(?:\s|<br \/>|<\/?(?:strong|em|u)>){0,100}<\/p>/g;
+// Parsing takes quadratic time in the depth, and renderers recurse through it.
+const MAX_NESTING_DEPTH = 64;
 
 const SANITIZER_OPTIONS = {
   allowedTags: [
@@ -22,8 +25,6 @@ const SANITIZER_OPTIONS = {
   allowedSchemes: ['https', 'http', 'mailto', 'tel'],
   allowProtocolRelative: false,
   nonTextTags: ['script', 'style', 'textarea', 'option', 'xmp', 'title', 'xml', 'noscript'],
-  // Deeper markup could overflow the stack of a recursive renderer.
-  nestingLimit: 40,
   exclusiveFilter: ({ tag, attribs }) => tag === 'img' && !attribs.src,
 };
 
@@ -42,6 +43,24 @@ const TAG_REPLACEMENTS = {
 const getStoredImageUrl = (settings, url = '') =>
   getImageUrls(settings, url.match(STORED_IMAGE_PATH)?.[1]).imageUrl;
 
+function createDepthGuard() {
+  let depth = 0;
+  return {
+    onOpenTag() {
+      depth += 1;
+      if (depth <= MAX_NESTING_DEPTH) return;
+      throw new ApiError(
+        400,
+        'html_too_deep',
+        `HTML exceeds the limit of ${MAX_NESTING_DEPTH} nested elements`,
+      );
+    },
+    onCloseTag() {
+      depth -= 1;
+    },
+  };
+}
+
 /**
  * Reduces `html` to an allow-list. An image is kept only if it is in the image store, because
  * loading any other would reveal the reader's address to a third party.
@@ -53,6 +72,7 @@ export function sanitizeRichText(settings, html) {
   });
   return sanitizeHtml(convertWordLists(html), {
     ...SANITIZER_OPTIONS,
+    ...createDepthGuard(),
     transformTags: { ...TAG_REPLACEMENTS, img: transformImage },
   })
     .replace(EMPTY_PARAGRAPH, '')

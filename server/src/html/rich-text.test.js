@@ -1,7 +1,7 @@
 import { WORD_CLIPBOARD_HTML, createWordListItem } from '@kapualj/dev/testing/news';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { convertHtmlToText, createExcerpt } from './plain-text.js';
+import { createExcerpt } from './plain-text.js';
 import { rebaseImageUrls, sanitizeRichText } from './rich-text.js';
 
 const IMAGE_PATH = '/images/0b9f6a52-7f0e-4c0a-9d53-1c2f3a4b5c6d/full.webp';
@@ -70,10 +70,9 @@ describe('sanitizeRichText', () => {
     );
   });
 
-  it('flattens markup that is nested thousands deep and keeps its text', () => {
-    const html = sanitizeBody(`${'<blockquote>'.repeat(5000)}mély`);
-    expect(html.length).toBeLessThan(2000);
-    expect(convertHtmlToText(html)).toContain('mély');
+  it('refuses markup that is nested too deep, but not a long text', () => {
+    expect(() => sanitizeBody('<b>'.repeat(150_000))).toThrow('limit of 64 nested elements');
+    expect(sanitizeBody('<p>a<br>b'.repeat(1000))).toBe('<p>a<br />b</p>'.repeat(1000));
   });
 });
 

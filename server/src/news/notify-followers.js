@@ -3,6 +3,8 @@ import { createExcerpt } from '../html/plain-text.js';
 import { createNotifications } from '../notifications/create-notifications.js';
 import { buildPublishedCondition } from './news-rows.js';
 
+const getMessageKey = (id) => `news:${id}`;
+
 /** Marks and notifies in one transaction, so an item's message goes out exactly once. */
 const notifyFollowers = (context) =>
   context.database.runInTransaction(async (transaction) => {
@@ -18,10 +20,17 @@ const notifyFollowers = (context) =>
         title,
         body: createExcerpt(body) || title,
         url: `/news/${id}`,
-        deduplicationKey: `news:${id}`,
+        deduplicationKey: getMessageKey(id),
       });
     }
   });
+
+/** Takes an item's message out of the inboxes, which also cancels a push that is still waiting. */
+export async function withdrawNotifications(transaction, { id, pushSentAt }) {
+  if (!pushSentAt) return;
+  await transaction.execute(sql`
+    DELETE FROM notifications WHERE created_at >= ${pushSentAt} AND deduplication_key = ${getMessageKey(id)}`);
+}
 
 export const notifyFollowersTask = {
   name: 'notify_news_followers',

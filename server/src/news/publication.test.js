@@ -124,6 +124,27 @@ it('notifies the followers once, and only when an item that asks for it is publi
   expect(await listInboxUrls(otherResident)).toEqual([]);
 });
 
+it('does not push an item that was withdrawn or deleted during quiet hours', async () => {
+  backend.clock.setTime('2027-03-12T05:55:00Z');
+  editor = await backend.signInStaff('editor');
+  const follower = await backend.signInResident();
+  await follower.patch('/me', {
+    topics: ['announcement'],
+    notificationPreferences: { quietHours: true },
+  });
+  await follower.put('/me/push-token', { token: 'quiet-phone', platform: 'ios' });
+  const [withdrawn, deleted] = await Promise.all(
+    ['Visszavont', 'Törölt', 'Érvényes'].map((title) =>
+      createItem({ title, type: 'announcement', isPushRequested: true }),
+    ),
+  );
+  await backend.runDueJobs();
+  await updateItem(withdrawn, { isDraft: true });
+  await editor.delete(`/staff/news/${deleted.id}`);
+  await backend.advanceClock(6);
+  expect(backend.mocks.push.messages).toMatchObject([{ title: 'Érvényes' }]);
+});
+
 describe('topics', () => {
   it('derives a slug, refuses a duplicate and keeps the id through a rename', async () => {
     const { body: topic } = await editor.post('/staff/topics', { name: 'Zöld ügyek!' });

@@ -8,7 +8,7 @@ import { enqueueJob } from '../jobs/enqueue-job.js';
 import { selectNewestRows } from './newest-rows.js';
 import { SUMMARY_COLUMNS, buildPublishedCondition, toArticle, toSummary } from './news-rows.js';
 import { createSearchText } from './news-search.js';
-import { notifyFollowersTask } from './notify-followers.js';
+import { notifyFollowersTask, withdrawNotifications } from './notify-followers.js';
 import { lockTopics } from './topics.js';
 
 function getStatus({ isDraft, publishedAt }, now) {
@@ -75,7 +75,10 @@ async function saveNewsItem(context, input, writeRow) {
   const row = await context.database.runInTransaction(async (transaction) => {
     await lockTopics(transaction, values.topics);
     if (input.isPushRequested) await enqueueJob(transaction, notifyFollowersTask.name);
-    return writeRow(transaction, values);
+    const savedRow = await writeRow(transaction, values);
+    if (getStatus(savedRow, context.clock.now()) !== 'published')
+      await withdrawNotifications(transaction, savedRow);
+    return savedRow;
   });
   return toStaffItem(context, row);
 }
@@ -102,6 +105,10 @@ export const updateNewsItem = (context, id, input) =>
     return updateVersionedRow(transaction, 'news', { id, version }, { ...values, publishedAt });
   });
 
-export async function deleteNewsItem({ database }, id) {
-  assertFound(await database.execute(sql`DELETE FROM news WHERE id = ${id}`), 'news item');
-}
+export const deleteNewsItem = ({ database }, id) =>
+  database.runInTransaction(async (transaction) => {
+    const row = await transaction.queryRow(
+      sql`DELETE FROM news WHERE id = ${id} RETURNING id, push_sent_at`,
+    );
+    await withdrawNotifications(transaction, assertFound(row, 'news item'));
+  });

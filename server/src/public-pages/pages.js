@@ -1,10 +1,12 @@
 import { isFreeEntry } from '@kapualj/domain/events';
-import { formatDateTime, formatPriceHuf } from '@kapualj/domain/format';
+import { formatDate, formatDateTime, formatPriceHuf, formatTime } from '@kapualj/domain/format';
 import { createExcerpt } from '../html/plain-text.js';
 import { html, trustHtml } from '../html/template.js';
 
-const formatPeriod = ({ startsAt, endsAt }) =>
-  `${formatDateTime(startsAt)} – ${formatDateTime(endsAt)}`;
+function formatPeriod({ startsAt, endsAt }) {
+  const formatEnd = formatDate(startsAt) === formatDate(endsAt) ? formatTime : formatDateTime;
+  return `${formatDateTime(startsAt)} – ${formatEnd(endsAt)}`;
+}
 
 export const createNewsPage = ({ id, body, topicNames, publishedAt, roadClosure, ...item }) => ({
   ...item,

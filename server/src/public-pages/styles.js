@@ -24,8 +24,8 @@ footer, .notice { margin: 1.5rem 0; padding: 1.25rem; border: 1px solid var(--bo
   border-radius: 1.25rem; background: var(--card) }
 footer p { margin-top: 0 }
 footer a { display: inline-block; margin-right: 1rem; padding: .75rem 0; font-weight: 700 }
-footer .button { padding-inline: 1.25rem; border-radius: 1rem; background: var(--primary);
-  color: #fff; text-decoration: none }
+footer .button { display: block; margin: 0; border-radius: 1rem; background: var(--primary);
+  color: #fff; text-align: center; text-decoration: none }
 .cover { width: 100%; margin-bottom: 1.25rem; aspect-ratio: 16 / 9; object-fit: cover }
 .eyebrow { margin: 0; font-size: .8125rem; font-weight: 700; letter-spacing: .1em;
   text-transform: uppercase }

@@ -12,7 +12,7 @@ export async function listDistrictAlerts(context) {
   ]);
   const districtPlatformIds = new Set(platforms.map(({ id }) => id));
   const districtRouteIds = new Set(platforms.flatMap(({ routeIds }) => routeIds));
-  const items = (content ?? []).filter(
+  const items = content.filter(
     ({ routeIds, platformIds }) =>
       routeIds.length + platformIds.length === 0 ||
       routeIds.some((id) => districtRouteIds.has(id)) ||

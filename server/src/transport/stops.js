@@ -18,7 +18,7 @@ const SERVICE_AREA_BOUNDS = [18.6, 47.1, 19.6, 47.9];
 
 async function loadPlatforms(context, methodName, parameter) {
   const { content } = await loadTransportData(context, methodName, [parameter], STOPS_MAX_AGE_MS);
-  return (content ?? []).filter(({ routeIds }) => routeIds.length > 0);
+  return content.filter(({ routeIds }) => routeIds.length > 0);
 }
 
 /** Reaches past `bounds`, so that a stop on the edge has all its platforms and so the same id. */
