@@ -2,6 +2,7 @@ import { stopSchema } from '@kapualj/domain/transport';
 import { useTranslation } from 'react-i18next';
 import useSWR from 'swr';
 import { useServices } from '../context/ServicesContext';
+import { announceMessage } from '../utils/accessibility';
 import { parseJson } from '../utils/parse-json';
 import { showToast } from '../utils/toast';
 
@@ -29,7 +30,7 @@ export function useFavoriteStops() {
       return showToast(t('transport.favorites.saveFailed'), { type: 'error' });
     }
     await mutate(stops, { revalidate: false });
-    if (isAdded) showToast(t('transport.favorites.added'));
+    if (isAdded) announceMessage(t('transport.favorites.added'));
   }
 
   return { favoriteStops, isFavorite, toggleFavorite };

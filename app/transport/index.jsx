@@ -34,7 +34,12 @@ export default function TransportScreen() {
       title={t('transport.title')}
       toolbar={
         isEnabled && (
-          <SearchField label={t('transport.search.label')} value={text} onChangeText={setText} />
+          <SearchField
+            label={t('transport.search.label')}
+            placeholder={t('transport.search.placeholder')}
+            value={text}
+            onChangeText={setText}
+          />
         )
       }
     >

@@ -11,17 +11,19 @@ import { RouteBadge } from './RouteBadge';
 export function DepartureRow({ departure, stopId, now, isLive }) {
   const { isLargeText } = useTheme();
   const { tripId, serviceDate, route, headsign, isCancelled } = departure;
-  const rowClass = `min-h-11 py-2 ${isLargeText ? 'items-start gap-1' : 'flex-row items-center gap-3'}`;
+  const rowClass = `min-h-11 flex-row items-center justify-between gap-x-3 py-2 ${isLargeText ? 'flex-wrap' : ''}`;
+  const countdown = <Countdown departure={departure} now={now} />;
   const content = (
     <>
       <RouteBadge route={route} />
-      <View className={isLargeText ? 'max-w-full' : 'flex-1'}>
+      {isLargeText && countdown}
+      <View className={isLargeText ? 'w-full' : 'flex-1'}>
         <Text variant="label" weight="medium">
           {headsign}
         </Text>
         <DepartureStatus departure={departure} isLive={isLive} />
       </View>
-      <Countdown departure={departure} now={now} />
+      {!isLargeText && countdown}
     </>
   );
   if (isCancelled) {

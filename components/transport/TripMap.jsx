@@ -1,14 +1,14 @@
-import { ruler, toCoordinates } from '@kapualj/domain/geo';
+import { ruler, toCoordinates, toPosition } from '@kapualj/domain/geo';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DistrictMap } from '../map/DistrictMap';
 import { Card } from '../ui/Card';
 
 const MAP_HEIGHT = 320;
-const BOUNDS_MARGIN_METERS = 1000;
+const PAN_MARGIN_METERS = 1000;
+const VIEW_MARGIN_METERS = 150;
 
-/** The whole route, because the vehicle may still be outside the district. */
-function getBounds(positions) {
+function getBounds(positions, marginMeters) {
   const latitudes = positions.map(({ lat }) => lat);
   const longitudes = positions.map(({ lon }) => lon);
   return ruler.bufferBBox(
@@ -18,12 +18,18 @@ function getBounds(positions) {
       Math.max(...longitudes),
       Math.max(...latitudes),
     ],
-    BOUNDS_MARGIN_METERS,
+    marginMeters,
   );
 }
 
+function getViewCorners(positions) {
+  const bounds = getBounds(positions, VIEW_MARGIN_METERS);
+  return [bounds.slice(0, 2), bounds.slice(2)].map(toPosition);
+}
+
 const createRouteProps = ({ route: { color }, line, stops }) => ({
-  bounds: getBounds(line),
+  // The whole route, because the vehicle may still be outside the district.
+  bounds: getBounds(line, PAN_MARGIN_METERS),
   lines: [{ id: 'route', coordinates: line.map(toCoordinates), color }],
   markers: stops.map(({ lat, lon }, index) => ({
     id: String(index),
@@ -45,7 +51,7 @@ export function TripMap({ trip, boardingStop }) {
       <DistrictMap
         {...routeProps}
         accessibilityLabel={t('transport.trip.mapLabel')}
-        initialPositions={vehicle && boardingStop ? [vehicle, boardingStop] : line}
+        initialPositions={getViewCorners(vehicle && boardingStop ? [vehicle, boardingStop] : line)}
         pin={boardingStop && { lat: boardingStop.lat, lon: boardingStop.lon, icon: 'walk' }}
         vehicle={vehicle && { ...route, lat: vehicle.lat, lon: vehicle.lon, text: route.name }}
       />
