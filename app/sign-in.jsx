@@ -11,6 +11,7 @@ import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
+import { useTheme } from '../context/ThemeContext';
 import { useAction } from '../hooks/useAction';
 import { useConfig } from '../hooks/useConfig';
 import { useIsOnline } from '../hooks/useIsOnline';
@@ -29,6 +30,7 @@ export default function SignInScreen() {
   const { t } = useTranslation();
   const services = useServices();
   const { isSignedIn } = useSession();
+  const { isLargeText } = useTheme();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const configResource = useConfig();
@@ -49,18 +51,22 @@ export default function SignInScreen() {
     if (isSignedIn && isFocused) navigateBack();
   }, [isSignedIn, isFocused]);
 
+  const benefits = (
+    <Card className="my-1.5 gap-3">
+      {BENEFITS.map(({ name, ...style }) => (
+        <InfoRow
+          key={name}
+          {...style}
+          {...t(`session.benefits.${name}`, { returnObjects: true })}
+        />
+      ))}
+    </Card>
+  );
+
   return (
     <Screen eyebrow={t('session.eyebrow')} title={t('session.title')}>
       <Text tone="muted">{t('session.introduction')}</Text>
-      <Card className="my-1.5 gap-3">
-        {BENEFITS.map(({ name, ...style }) => (
-          <InfoRow
-            key={name}
-            {...style}
-            {...t(`session.benefits.${name}`, { returnObjects: true })}
-          />
-        ))}
-      </Card>
+      {!isLargeText && benefits}
       {!config && <ResourceView resource={configResource} />}
       {config && providers.length === 0 && <Banner message={t('session.noProviders')} />}
       {config && !isOnline && <Banner icon="cloud-offline" message={t('session.offline')} />}
@@ -84,6 +90,7 @@ export default function SignInScreen() {
         label={t('session.privacy')}
         onPress={() => router.navigate('/legal/privacy')}
       />
+      {isLargeText && benefits}
     </Screen>
   );
 }

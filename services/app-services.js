@@ -20,7 +20,7 @@ export function createAppServices(platformServices) {
   const account = createAccount({ api, session });
   const settingsStore = createSettingsStore({ ...base, session, account });
   const responseStore = createResponseStore(database);
-  const resources = createResourceCache({ ...base, api, responseStore });
+  const resources = createResourceCache({ ...base, api, responseStore, deviceStatus });
   session.addSignOutHandler(resources.deleteOwnerEntries);
   session.addSignOutHandler(() => deleteAllSurveyDrafts(base.storage));
 

@@ -31,7 +31,7 @@ const prefetchResource = (resources, resource) =>
 
 const getArticleResource = (id) => ({ path: `/news/${id}`, schema: newsItemSchema });
 
-async function prefetchNews({ api, resources }, feedPaths) {
+async function prefetchNews({ api, resources, deviceStatus }, feedPaths) {
   const feeds = await Promise.all(
     feedPaths.map((path) => prefetchResource(resources, { path, schema: newsFeedSchema })),
   );
@@ -40,7 +40,7 @@ async function prefetchNews({ api, resources }, feedPaths) {
   for (const id of new Set(items.filter(Boolean).map((item) => item.id))) {
     if (!(await resources.readEntry(getArticleResource(id)))?.data) missingIds.push(id);
   }
-  while (missingIds.length > 0) {
+  while (missingIds.length > 0 && deviceStatus.getState().isAppActive) {
     const path = buildPath('/news/articles', { ids: missingIds.splice(0, MAX_ARTICLE_BATCH_SIZE) });
     const articles = await api.sendRequest(path, { headers, schema: newsItemListSchema });
     for (const article of articles.items) {
@@ -50,8 +50,8 @@ async function prefetchNews({ api, resources }, feedPaths) {
 }
 
 async function prefetchEvents({ resources }) {
-  const { data, updatedAt, error } = await prefetchResource(resources, EVENTS);
-  if (error) return;
+  const { data, updatedAt, error } = (await prefetchResource(resources, EVENTS)) ?? {};
+  if (error || !data) return;
   const options = { cursor: data.nextCursor, pageCount: NEXT_EVENT_PAGE_COUNT, updatedAt, headers };
   await loadNextPages(resources, EVENTS, options);
 }

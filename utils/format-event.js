@@ -5,9 +5,11 @@ const isMultiDay = ({ startsAt, endsAt }) => Date.parse(endsAt) - Date.parse(sta
 
 const formatDays = ({ startsAt, endsAt }) => `${formatDate(startsAt)} – ${formatDate(endsAt)}`;
 
+export const formatEventDate = (event) =>
+  isMultiDay(event) ? formatDays(event) : formatDateTime(event.startsAt);
+
 /** `2027. 03. 13. 19:00 · Ligeti Művelődési Ház` */
-export const formatEventSummary = (event) =>
-  `${isMultiDay(event) ? formatDays(event) : formatDateTime(event.startsAt)} · ${event.place.name}`;
+export const formatEventSummary = (event) => `${formatEventDate(event)} · ${event.place.name}`;
 
 /** `{title: '2027. 03. 13., szombat', subtitle: '19:00–21:30'}` */
 export function formatEventTime(event) {

@@ -7,6 +7,9 @@ import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+// Seven columns must fit a 320 px screen.
+const MAX_TEXT_SCALE = 1.6;
+
 function DayCell({ day, range, isDisabled, onPress }) {
   const isSelected = Boolean(range) && day >= range.from && day <= range.to;
   const isEndpoint = day === range?.from || day === range?.to;
@@ -20,7 +23,12 @@ function DayCell({ day, range, isDisabled, onPress }) {
       className={`min-h-11 flex-1 items-center justify-center rounded-xl ${isSelected ? selectedClass : ''}`}
       onPress={onPress}
     >
-      <Text variant="caption" weight="bold" tone={isEndpoint ? 'white' : 'text'}>
+      <Text
+        variant="caption"
+        weight="bold"
+        maxScale={MAX_TEXT_SCALE}
+        tone={isEndpoint ? 'white' : 'text'}
+      >
         {Number(day.slice(8))}
       </Text>
     </Touchable>
@@ -54,8 +62,14 @@ export function RangeCalendar({ today, range, onChange }) {
       </View>
       <View aria-hidden className="flex-row py-1">
         {t('events.weekdays', { returnObjects: true }).map((weekday) => (
-          <Text key={weekday} variant="small" tone="muted" className="flex-1 text-center">
-            {weekday.slice(0, 2)}
+          <Text
+            key={weekday}
+            variant="small"
+            tone="muted"
+            maxScale={MAX_TEXT_SCALE}
+            className="flex-1 text-center"
+          >
+            {weekday}
           </Text>
         ))}
       </View>

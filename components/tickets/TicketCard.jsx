@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { formatEventSummary } from '../../utils/format-event';
+import { formatEventDate } from '../../utils/format-event';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
@@ -10,7 +10,6 @@ import { TicketBadges } from './TicketBadges';
 
 export function TicketCard({ ticket, isPast }) {
   const { isLargeText } = useTheme();
-  const summary = formatEventSummary(ticket.event);
   const name = `${ticket.ticketTypeName} · ${ticket.code}`;
   const isUsable = ticket.status === 'valid' && !isPast;
 
@@ -22,7 +21,7 @@ export function TicketCard({ ticket, isPast }) {
       {!isLargeText && <IconTile icon="qr-code" tone={isUsable ? 'purple' : 'muted'} size={56} />}
       <View className="flex-1 gap-0.5">
         <Text variant="label">{ticket.event.title}</Text>
-        <Text variant="caption">{summary}</Text>
+        <Text variant="caption">{`${formatEventDate(ticket.event)}\n${ticket.event.place.name}`}</Text>
         <Text variant="caption" weight="bold" tone="text">
           {name}
         </Text>
@@ -30,7 +29,7 @@ export function TicketCard({ ticket, isPast }) {
           <TicketBadges ticket={ticket} isPast={isPast} />
         </View>
       </View>
-      <Icon name="chevron-forward" size={16} tone="muted" />
+      {!isLargeText && <Icon name="chevron-forward" size={16} tone="muted" />}
     </Card>
   );
 }

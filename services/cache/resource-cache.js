@@ -18,7 +18,7 @@ function isEntryFresh(entry, maxAgeMs) {
  * Keeps swr's cache, SQLite and the API in step. A resource is `{path, schema, ownerId, isPersisted,
  * isPinned, listPath}`; its entry is `{data, etag, updatedAt, error}`, where `error` is the last request's.
  */
-export function createResourceCache({ api, responseStore, crashReporter }) {
+export function createResourceCache({ api, responseStore, deviceStatus, crashReporter }) {
   const readsByKey = new Map();
   const requestsByKey = new Map();
   const observationsByKey = new Map();
@@ -76,10 +76,13 @@ export function createResourceCache({ api, responseStore, crashReporter }) {
     return request;
   }
 
-  /** Resolves to the entry, after a request unless it is younger than `maxAgeMs`. Never rejects. */
+  /**
+   * Resolves to the entry, after a request unless it is younger than `maxAgeMs` or the app is in the
+   * background. Never rejects.
+   */
   async function revalidateEntry(resource, { maxAgeMs = 0, headers } = {}) {
     const previous = await readEntry(resource);
-    if (isEntryFresh(previous, maxAgeMs)) return previous;
+    if (isEntryFresh(previous, maxAgeMs) || !deviceStatus.getState().isAppActive) return previous;
     return requestsByKey.get(getResourceKey(resource)) ?? startRequest(resource, previous, headers);
   }
 

@@ -1,6 +1,6 @@
 import { addResetHandler } from '../device';
 
-const valuesByKey = new Map();
+export const valuesByKey = new Map();
 addResetHandler(() => valuesByKey.clear());
 
 export const AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY = 1;
