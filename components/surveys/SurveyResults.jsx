@@ -16,7 +16,7 @@ function ResultBar({ label, count, percent, isHighest }) {
         <Text weight={isHighest ? 'bold' : 'regular'} className="flex-1">
           {label}
         </Text>
-        <Text variant="label" tone="accent">{`${percent}%`}</Text>
+        <Text variant="label" tone="accent" style={{ flexShrink: 0 }}>{`${percent}%`}</Text>
       </View>
       <ProgressBar
         isThick

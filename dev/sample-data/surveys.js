@@ -3,7 +3,7 @@ import { sql } from '@kapualj/server/database/sql';
 import { createSurvey } from '@kapualj/server/surveys/staff-surveys';
 import { createSampleSurveys } from './sample-surveys.js';
 
-function createSampleValue(question, index) {
+export function createSampleValue(question, index) {
   if (question.kind === 'text') return question.texts[index];
   const pool = getChoices(question).flatMap((choice, rank) =>
     Array(question.weights[rank]).fill(choice),

@@ -12,6 +12,9 @@ export const WEEKDAY_FIELDS = [
   'saturday',
 ];
 
+/** The field of a column that covers `weekday` together with other days. */
+export const getDayGroupField = (weekday) => (weekday % 6 === 0 ? 'weekend' : 'workdays');
+
 /** The template's columns, in order. */
 export const TEMPLATE_TITLES = {
   name: 'Név',
@@ -39,6 +42,8 @@ export const IMPORT_FIELDS = [
   'settlement',
   'houseNumber',
   ...WEEKDAY_FIELDS,
+  'workdays',
+  'weekend',
 ];
 
 export const MAX_IMPORT_COLUMNS = 200;

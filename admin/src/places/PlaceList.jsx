@@ -17,11 +17,7 @@ export function PlaceList() {
       searchLabel="Keresés név vagy cím alapján"
       tabs={TABS}
       filters={
-        <BooleanInput
-          source="isPositionApproximate"
-          label="Csak a közelítő helyek"
-          helperText={false}
-        />
+        <BooleanInput source="isPositionApproximate" label="Közelítő hely" helperText={false} />
       }
       actions={
         <Button variant="outlined" startIcon={<UploadIcon />} component={Link} to="/places/import">

@@ -16,7 +16,7 @@ const COPY_ACTIONS = [
 
 function IntervalFields({ interval, errors, onChange, onBlur, onRemove }) {
   return (
-    <Stack direction="row" spacing={1} sx={{ alignItems: 'flex-start' }}>
+    <Stack direction="row" spacing={1} useFlexGap sx={{ alignItems: 'flex-start' }}>
       {Object.entries(TIME_LABELS).map(([key, label]) => (
         <TextField
           key={key}
@@ -32,7 +32,7 @@ function IntervalFields({ interval, errors, onChange, onBlur, onRemove }) {
           sx={{ width: 88 }}
         />
       ))}
-      <IconButton aria-label="Idősáv törlése" onClick={onRemove}>
+      <IconButton aria-label="Idősáv törlése" onClick={onRemove} sx={{ mt: 1 }}>
         <RemoveIcon />
       </IconButton>
     </Stack>

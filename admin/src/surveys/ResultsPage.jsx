@@ -47,16 +47,17 @@ function PublicationForm({ survey }) {
   const notify = useNotify();
   const path = `/surveys/${survey.id}`;
   return (
-    <StaffForm
-      schema={surveyInputSchema}
-      record={survey}
-      reloadRecord={() => sendStaffRequest(path)}
-      onSave={(body) => sendStaffRequest(path, { method: 'PUT', body })}
-      onSaved={() => notify('Mentve.', { type: 'success' })}
+    <Section
+      title="Közzététel"
+      description={`A lakók nem látják a szabad szöveges válaszokat, és ${MIN_PUBLISHED_ANSWER_COUNT} válasz alatt a kérdés bontását sem.`}
     >
-      <Section
-        title="Közzététel"
-        description={`A lakók nem látják a szabad szöveges válaszokat, és ${MIN_PUBLISHED_ANSWER_COUNT} válasz alatt a kérdés bontását sem.`}
+      <StaffForm
+        isInline
+        schema={surveyInputSchema}
+        record={survey}
+        reloadRecord={() => sendStaffRequest(path)}
+        onSave={(body) => sendStaffRequest(path, { method: 'PUT', body })}
+        onSaved={() => notify('Mentve.', { type: 'success' })}
       >
         <TextInput
           source="decision"
@@ -70,8 +71,8 @@ function PublicationForm({ survey }) {
           label="Az eredmény nyilvános"
           helperText="Az alkalmazásban csak a kérdőív lezárása után látszik."
         />
-      </Section>
-    </StaffForm>
+      </StaffForm>
+    </Section>
   );
 }
 

@@ -1,4 +1,4 @@
-import { WEEKDAY_FIELDS } from '@kapualj/domain/place-import';
+import { WEEKDAY_FIELDS, getDayGroupField } from '@kapualj/domain/place-import';
 import {
   MAX_PLACE_ADDRESS_LENGTH,
   MAX_PLACE_NAME_LENGTH,
@@ -35,10 +35,10 @@ const CONTACT_PARSERS = {
 
 /** Offices repeat a few schedules over many rows, so each distinct one is parsed once. */
 function readHours(record, resultByText) {
-  const cells = WEEKDAY_FIELDS.map((field) => record[field] ?? '');
+  const cells = WEEKDAY_FIELDS.map((field, day) => record[field] ?? record[getDayGroupField(day)]);
   const hasDayCells = cells.some(Boolean);
   const text = hasDayCells ? cells.join('\n') : record.hours;
-  if (!text) return { hours: 'hours' in record || 'monday' in record ? '[]' : undefined };
+  if (!text) return { hours: [text, ...cells].includes('') ? '[]' : undefined };
   if (!resultByText.has(text)) {
     const { hours, warningCode } = hasDayCells ? parseWeekdayHours(cells) : parseHours(text);
     const value = hasDayCells ? [...new Set(cells.filter(Boolean))].join('; ') : text;

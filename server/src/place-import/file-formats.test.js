@@ -66,6 +66,7 @@ describe('CSV', () => {
       ),
     ],
     ['title rows', `sep=;\nIntézmények neve, címe, telefonszáma\n;;;;;;;\n\n${CLEAN_CSV}`],
+    ['a repeated header and a total', joinCsv([...TABLE, TEMPLATE_HEADER, ['Összesen:', 2]])],
     ['empty rows', joinCsv(TABLE, ';', '\n;;;\n  \n\n')],
     ['other column order', joinCsv(TABLE.map((row) => [...row, 'más'].reverse()))],
     ['capitals', CLEAN_CSV.replace(/^.*|látnivaló|étel-ital/g, (text) => text.toUpperCase())],
@@ -92,6 +93,17 @@ describe('CSV', () => {
     expect(body).toMatchObject({ code: 'missing_columns', missingFields: ['name', 'address'] });
     expect(body.table.columns[0]).toEqual({ title: 'Mi', sample: 'Hűtőház', field: '' });
     await expectCleanResult(content, { columns: 'name,category,address,lat,lon,phone,web,hours' });
+  });
+
+  it('reads hours from columns for workdays and the weekend', async () => {
+    const content = joinCsv([
+      [...TEMPLATE_HEADER.slice(0, 5), 'Nyitvatartás (H–P)', 'Szombat-vasárnap'],
+      [...ROWS[0].slice(0, 5), '8-16', '9-12'],
+    ]);
+    expect((await previewImport(content)).body.previewRows[0].hours).toEqual([
+      ...createHours('08:00', '16:00', [1, 2, 3, 4, 5]),
+      ...createHours('09:00', '12:00', [6, 0]),
+    ]);
   });
 
   it('reads the template once it is filled in', async () => {
@@ -133,7 +145,7 @@ describe('XLSX', () => {
   });
 
   it('finds the sheet with the table, names the others and ignores a hidden one', async () => {
-    const { body } = await previewImport(await createWorkbook([['Útmutató']], TABLE));
+    const { body } = await previewImport(await createWorkbook([['Készítette', 'Dátum']], TABLE));
     expect([body.createdCount, listCodes(body.warnings)]).toEqual([2, [[null, 'sheet_skipped']]]);
     const workbook = await createWorkbook(TABLE.slice(0, 2), TABLE);
     const hideFirstSheet = (xml) => xml.replace('<sheet ', '<sheet state="hidden" ');

@@ -22,6 +22,7 @@ function decodeText(content, encoding) {
  * of each import field that the file provides.
  */
 export async function readRecords({ fileName, content }, options) {
+  if (content.length === 0) throw createFileError('empty_file', 'is empty');
   if (ZIP_SIGNATURE.equals(content.subarray(0, ZIP_SIGNATURE.length))) {
     return readTable(await readXlsxSheets(content), options);
   }

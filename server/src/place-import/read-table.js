@@ -5,6 +5,12 @@ import { assertRowCount, createFileError } from './import-errors.js';
 import { findHeader, selectBest } from './table-header.js';
 
 const SAMPLE_ROW_COUNT = 20;
+const TOTAL_LABEL = /^(mind)?összesen(:.*)?$/i;
+
+/** A printed list repeats its header on each page and ends in a total. */
+const isDataRow = ({ cells }, headerRow) =>
+  !TOTAL_LABEL.test(cells.find(Boolean)) &&
+  cells.some((cell, index) => cell !== headerRow.cells[index]);
 
 function selectSheet(sheets, sheetName) {
   if (sheets.length === 0) throw createFileError('empty_file', 'has no rows');
@@ -18,7 +24,8 @@ function getMissingFields(fields) {
   const hasField = (field) => fields.includes(field);
   const hasPosition = hasField('address') || (hasField('lat') && hasField('lon'));
   // A day without a column counts as closed, which is plausible only for the weekend.
-  const workdayFields = WEEKDAY_FIELDS.some(hasField) ? WEEKDAY_FIELDS.slice(1, 6) : [];
+  const hasDayColumn = [...WEEKDAY_FIELDS, 'weekend'].some(hasField);
+  const workdayFields = hasDayColumn && !hasField('workdays') ? WEEKDAY_FIELDS.slice(1, 6) : [];
   return ['name', ...(hasPosition ? [] : ['address']), ...workdayFields].filter(
     (field) => !hasField(field),
   );
@@ -40,7 +47,7 @@ export function readTable(allSheets, { sheetName, columns }) {
     .map((sheet) => ({ ...sheet, header: findHeader(sheet.rows) }));
   const { name, rows, header } = selectSheet(sheets, sheetName);
   const headerRow = rows[header.index];
-  const dataRows = rows.slice(header.index + 1);
+  const dataRows = rows.slice(header.index + 1).filter((row) => isDataRow(row, headerRow));
   if (dataRows.length === 0) throw createFileError('empty_file', 'has no rows below its header');
   assertRowCount(dataRows.length);
 
@@ -64,8 +71,9 @@ export function readTable(allSheets, { sheetName, columns }) {
   return {
     table,
     records: dataRows.map((row) => toRecord(row, fields, headerRow.cells.length)),
-    warnings: table.sheetNames
-      .filter((otherName) => otherName !== name)
-      .map((value) => ({ code: 'sheet_skipped', value })),
+    // A sheet with one column holds notes, not places.
+    warnings: sheets
+      .filter((sheet) => sheet.name !== name && sheet.header.score > 1)
+      .map((sheet) => ({ code: 'sheet_skipped', value: sheet.name })),
   };
 }

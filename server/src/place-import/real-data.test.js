@@ -73,6 +73,7 @@ describe.skipIf(!REAL_DATA_DIR)('district VIII', () => {
     ]);
     expect(countCodes(result.rejectedRows)).toEqual({ outside_district: 556 });
     expect(countCodes(result.warnings)).toEqual({ approximate_position: 8 });
+    expect(result.table.columns.filter(({ field }) => field)).toHaveLength(11);
 
     const office = result.previewRows[1];
     expect(office).toMatchObject({ name: 'Budapest 8 posta', category: 'institution' });

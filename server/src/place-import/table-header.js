@@ -5,6 +5,8 @@ import { HEADER_SEARCH_ROW_COUNT } from './import-errors.js';
 // The first match decides, so "E-mail cím" is skipped and "Település neve" is a settlement.
 const TITLE_PATTERNS = [
   ['', /\b(e ?mail|fax|kapcsolattarto|vezeto|fenntarto|tulajdonos|levelezesi)\b/],
+  ['workdays', /\b(hetkoznap|munkanap|h p\b|hetfo(tol)? pentek)/],
+  ['weekend', /\b(hetvege|szo? v\b|szombat (es )?vasarnap)/],
   ['monday', /\b(hetfo|monday)\b|^h$/],
   ['tuesday', /\b(kedd|tuesday)\b|^k$/],
   ['wednesday', /\b(szerda|wednesday)\b|^sze$/],
@@ -25,7 +27,11 @@ const TITLE_PATTERNS = [
   ['name', /\b((ceg|uzlet|intezmeny)?neve?|(meg|el)nevezese?|name)\b/],
 ];
 
+// A longer title is an explanation, which mentions known words in passing.
+const MAX_TITLE_LENGTH = 100;
+
 function matchTitle(title) {
+  if (title.length > MAX_TITLE_LENGTH) return { field: '' };
   const words = normalizeSearchText(title)
     .replace(/[^a-z]+/g, ' ')
     .trim();

@@ -6,7 +6,7 @@ import { ApiError, assertFound, createValidationError } from '../http/api-error.
 import { buildIsAnsweredColumn } from './public-surveys.js';
 
 /** The app takes any 409 to mean "already answered", so no other refusal has that status. */
-function assertAcceptable(survey, answers, now) {
+export function assertAcceptable(survey, answers, now) {
   if (survey.isAnswered) {
     throw new ApiError(409, 'already_answered', 'This user has already answered the survey');
   }

@@ -11,6 +11,8 @@ export const FIELD_NAMES = {
   ...Object.fromEntries(
     WEEKDAYS_FROM_MONDAY.map((day) => [WEEKDAY_FIELDS[day], WEEKDAY_NAMES[day]]),
   ),
+  workdays: 'Hétköznap',
+  weekend: 'Hétvége',
 };
 
 /** The causes of rejected rows and the warnings, by code. */
