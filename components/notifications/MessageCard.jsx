@@ -19,7 +19,7 @@ export function MessageCard({ message }) {
   const time = formatDateTime(message.createdAt);
   return (
     <Card
-      aria-label={[unreadLabel, title, body, time].filter(Boolean).join(', ')}
+      aria-label={[title, body, unreadLabel, time].filter(Boolean).join(', ')}
       className="flex-row items-start gap-3.5"
       onPress={() => openMessage(services, message)}
     >

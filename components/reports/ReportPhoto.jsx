@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import useSWRImmutable from 'swr/immutable';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
@@ -5,8 +6,11 @@ import { RemoteImage } from '../ui/RemoteImage';
 
 const COVER = { gradient: 'slate', icon: 'image', iconSize: 32 };
 
-/** The photo that file storage holds under `name`, or the private one at `url`. */
-export function ReportPhoto({ name, url, ...imageProps }) {
+/**
+ * The photo that file storage holds under `name`, or the private one at `url`. Memoised, because in a
+ * browser expo-image fetches a source with headers again at each render.
+ */
+export const ReportPhoto = memo(function ReportPhoto({ name, url, ...imageProps }) {
   const { fileStorage } = useServices();
   const { accessToken } = useSession();
   const { data: fileUri } = useSWRImmutable(name && ['file', name], () =>
@@ -18,4 +22,4 @@ export function ReportPhoto({ name, url, ...imageProps }) {
       : { url: fileUri };
   // A disk cache would keep the photo on the device after sign-out.
   return <RemoteImage cachePolicy="memory" cover={COVER} {...source} {...imageProps} />;
-}
+});

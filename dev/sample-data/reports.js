@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@kapualj/domain/budapest-time';
 import { ruler, toCoordinates, toPosition } from '@kapualj/domain/geo';
-import { findNearestAddress, locateAddress } from '@kapualj/domain/streets';
+import { locateAddress } from '@kapualj/domain/streets';
 import { getInstantFromNow } from '@kapualj/server/clock';
 import { buildInsertValues, sql } from '@kapualj/server/database/sql';
 import { upsertUser } from '@kapualj/server/profile/user-store';
-import { insertReport } from '@kapualj/server/reports/create-report';
+import { insertReport, locateReport } from '@kapualj/server/reports/create-report';
 import { changeReportStatus } from '@kapualj/server/reports/report-workflow';
 import { followReport } from '@kapualj/server/reports/resident-reports';
 import {
@@ -28,11 +28,10 @@ const PHOTO_ICONS = {
 const UNREAD_AGE_MS = 72 * HOUR_MS;
 
 /** The real district has other streets, so there the reports are spread around its centre. */
-function locateReport({ streets, center }, address, index, { realDataDirectory }) {
-  const position = realDataDirectory
+function getPosition({ streets, center }, address, index, { realDataDirectory }) {
+  return realDataDirectory
     ? toPosition(ruler.destination(toCoordinates(center), 400 - index * 30, index * 50))
     : locateAddress(streets, address).position;
-  return { ...position, address: findNearestAddress(streets, position)?.label };
 }
 
 async function renderPhotos({ category, photoCount }) {
@@ -85,7 +84,10 @@ export async function seedReports(context, options) {
     userIds.push((await upsertUser(context, identity)).user.id);
   }
   for (const [index, sample] of SAMPLE_REPORTS.entries()) {
-    const location = locateReport(districtMap, sample.address, index, options);
+    const location = locateReport(
+      context,
+      getPosition(districtMap, sample.address, index, options),
+    );
     await seedReport(context, sample, { location, photos: photoLists[index], userIds, handler });
   }
   for (const [title, text] of Object.entries(SAMPLE_REPLIES)) {

@@ -7,7 +7,8 @@ import { REQUEST_TIMEOUT_MS } from '../api/http-request';
 const MIN_UPLOAD_BYTES_PER_MS = 10;
 const FIRST_RETRY_DELAY_MS = 4000;
 const MAX_RETRY_DELAY_MS = 300_000;
-const TRANSIENT_ERROR_CODES = ['session_expired', 'rate_limited'];
+// A malformed body was damaged in transit, which no edit of the report can fix.
+const TRANSIENT_ERROR_CODES = ['session_expired', 'rate_limited', 'malformed_request'];
 
 /** Doubles with each failure. The jitter spreads the retries of many phones after an outage. */
 export const getRetryDelayMs = (failureCount) =>

@@ -1,16 +1,20 @@
 import { DAY_MS, toCalendarDate } from '@kapualj/domain/budapest-time';
 import { isInsideBoundary } from '@kapualj/domain/geo';
 import { MAX_REPORTS_PER_DAY } from '@kapualj/domain/reports';
+import { findNearestAddress } from '@kapualj/domain/streets';
 import { getInstantFromNow } from '../clock.js';
 import { assertFeatureEnabled } from '../config/district-settings.js';
 import { buildInsertValues, join, sql } from '../database/sql.js';
 import { ApiError, createFieldError } from '../http/api-error.js';
 import { encodePhotos } from './report-photos.js';
 
-export function assertInsideDistrict({ districtMap }, position) {
-  if (!isInsideBoundary(position, districtMap.boundary)) {
+/** Refuses a report outside the district. Returns it, with the nearest address if it has none. */
+export function locateReport({ districtMap }, report) {
+  if (!isInsideBoundary(report, districtMap.boundary)) {
     throw createFieldError('lat', 'the position is outside the district', 'outside_district');
   }
+  const address = report.address || findNearestAddress(districtMap.streets, report)?.label;
+  return { ...report, address };
 }
 
 async function allocateReferenceNumber(transaction, createdAt) {
@@ -24,10 +28,9 @@ async function allocateReferenceNumber(transaction, createdAt) {
 
 /** Stores a checked report with its encoded `photos` and its first timeline entry. */
 export async function insertReport(transaction, { photos = [], ...report }) {
-  const { id, address, createdAt } = report;
+  const { id, createdAt } = report;
   const row = {
     ...report,
-    address: address || null,
     photoCount: photos.length,
     referenceNumber: await allocateReferenceNumber(transaction, createdAt),
   };
@@ -63,7 +66,7 @@ export async function createReport(context, report, photoPaths) {
   // A repeat is acknowledged first, whatever has changed since the report was stored.
   if (await isRepeatedUpload(database, clock, report)) return false;
   await assertFeatureEnabled(context, 'reports');
-  assertInsideDistrict(context, report);
+  const locatedReport = locateReport(context, report);
   const photos = await encodePhotos(photoPaths);
   return database.runInTransaction(async (transaction) => {
     // The locks serialise simultaneous uploads by one user, and of one id.
@@ -72,7 +75,7 @@ export async function createReport(context, report, photoPaths) {
       FROM users WHERE id = ${report.userId} FOR NO KEY UPDATE`);
     if (userCount === 0) throw new ApiError(401, 'unauthorized', 'The account has been deleted');
     if (await isRepeatedUpload(transaction, clock, report)) return false;
-    await insertReport(transaction, { ...report, photos, createdAt: clock.now() });
+    await insertReport(transaction, { ...locatedReport, photos, createdAt: clock.now() });
     return true;
   });
 }

@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import { idSchema, latitudeSchema, longitudeSchema } from '@kapualj/domain/common-schemas';
 import { MAX_IMAGE_BYTES } from '@kapualj/domain/limits';
 import { MAX_PHOTO_COUNT, reportInputSchema } from '@kapualj/domain/reports';
 import { z } from 'zod';
+import { ApiError } from '../http/api-error.js';
 import { readMultipartForm } from '../http/multipart.js';
 
 const decimalTextSchema = z
@@ -29,22 +28,26 @@ const fieldsSchema = reportInputSchema.extend({ ...positionTextSchema.shape, id:
  * wait in temporary files, so slow and simultaneous uploads hold neither memory nor a decoder.
  */
 export async function readReportUpload(request, handleUpload) {
-  const directory = await mkdtemp(path.join(tmpdir(), 'kapualj-upload-'));
+  const photoPaths = [];
+  async function writeTemporaryFile({ file }) {
+    const filePath = path.join(tmpdir(), `kapualj-upload-${randomUUID()}`);
+    photoPaths.push(filePath);
+    await writeFile(filePath, file, { flag: 'wx', mode: 0o600 }).catch((error) => {
+      if (!['open', 'write'].includes(error.syscall)) throw error;
+      request.log.error({ err: error }, 'Cannot write to the temporary directory');
+      throw new ApiError(503, 'unavailable', 'The upload cannot be stored now');
+    });
+  }
   try {
-    const { fields, files } = await readMultipartForm(request, {
+    const { fields } = await readMultipartForm(request, {
       fieldsSchema,
       fileField: 'photos',
       maxFileCount: MAX_PHOTO_COUNT,
       maxFileBytes: MAX_IMAGE_BYTES,
-      async readFile({ file }) {
-        const filePath = path.join(directory, randomUUID());
-        await pipeline(file, createWriteStream(filePath));
-        return filePath;
-      },
+      readFile: writeTemporaryFile,
     });
-    const photoPaths = files.map(({ content }) => content);
     return await handleUpload(fields, photoPaths);
   } finally {
-    await rm(directory, { recursive: true, force: true });
+    await Promise.all(photoPaths.map((filePath) => rm(filePath, { force: true })));
   }
 }

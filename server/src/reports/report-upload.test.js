@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { request as createRequest } from 'node:http';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import {
   createReportForm,
   createTestImage,
@@ -9,14 +12,28 @@ import {
 } from '@kapualj/dev/testing/reports';
 import { setUpBackend } from '@kapualj/dev/testing/vitest-backend';
 import { MAX_IMAGE_BYTES } from '@kapualj/domain/limits';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { sql } from '../database/sql.js';
 
-const backend = setUpBackend();
+const backend = setUpBackend({ environment: { LOG_LEVEL: 'silent' } });
 const photo = await createTestPhoto({ noiseSigma: 20 });
 let resident;
+let temporaryDirectory;
 
-beforeEach(async () => void (resident = await backend.signInResident()));
+beforeEach(async () => {
+  resident = await backend.signInResident();
+  temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'kapualj-test-'));
+  vi.stubEnv('TMPDIR', temporaryDirectory);
+});
+
+const waitForTemporaryFileCount = (count) =>
+  expect.poll(() => readdir(temporaryDirectory), { timeout: 60_000 }).toHaveLength(count);
+
+afterEach(async () => {
+  vi.unstubAllEnvs();
+  await waitForTemporaryFileCount(0);
+  await rm(temporaryDirectory, { recursive: true });
+});
 
 const createForm = (fields) =>
   createReportForm({ ...backend.context.districtMap.center, ...fields });
@@ -35,6 +52,7 @@ describe('POST /reports', () => {
     expect(body).toMatchObject({
       userId: resident.user.id,
       category: 'waste',
+      address: expect.stringMatching(/utca|tér/),
       status: 'submitted',
       statusHistory: [{ status: 'submitted', at: body.createdAt, note: null }],
     });
@@ -114,6 +132,11 @@ describe('POST /reports', () => {
     expect(await listReports()).toEqual([]);
   });
 
+  it('answers 503, which the app retries, when it cannot write a temporary file', async () => {
+    vi.stubEnv('TMPDIR', path.join(temporaryDirectory, 'missing'));
+    expect((await uploadReport({ photos: [photo] })).status).toBe(503);
+  });
+
   it('stores the retry of an upload that is stalled halfway, and nothing of the stalled one', async () => {
     const fields = { id: randomUUID(), photos: [photo] };
     const encodedForm = new Response(createForm(fields));
@@ -121,6 +144,7 @@ describe('POST /reports', () => {
     const content = Buffer.from(await encodedForm.arrayBuffer());
     const stalledRequest = createRequest(`${backend.url}/reports`, { method: 'POST', headers });
     await new Promise((resolve) => stalledRequest.write(content.subarray(0, -1000), resolve));
+    await waitForTemporaryFileCount(1);
     expect((await uploadReport(fields)).status).toBe(201);
     await once(stalledRequest.destroy(), 'error');
     expect(await listReports()).toMatchObject([{ id: fields.id, photos: [expect.any(String)] }]);

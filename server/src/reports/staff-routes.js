@@ -13,7 +13,7 @@ import {
 } from '@kapualj/domain/staff-reports';
 import { z } from 'zod';
 import { sendCsv } from '../http/csv.js';
-import { assertInsideDistrict, insertReport } from './create-report.js';
+import { insertReport, locateReport } from './create-report.js';
 import { registerPhotoRoute } from './photo-routes.js';
 import { createReportExport } from './report-export.js';
 import { getReportStatistics } from './report-statistics.js';
@@ -69,8 +69,11 @@ export function registerReportStaffRoutes(app, context) {
     '/reports',
     { config, schema: { body: reportInputSchema, response: { 201: staffReportSchema } } },
     async ({ body }, reply) => {
-      assertInsideDistrict(context, body);
-      const report = { ...body, id: randomUUID(), createdAt: context.clock.now() };
+      const report = {
+        ...locateReport(context, body),
+        id: randomUUID(),
+        createdAt: context.clock.now(),
+      };
       await context.database.runInTransaction((transaction) => insertReport(transaction, report));
       return reply.code(201).send(await getStaffReport(context, report.id));
     },
