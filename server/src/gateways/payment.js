@@ -1,45 +1,25 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE_MS } from '@kapualj/domain/budapest-time';
-import { GatewayError, parseGatewayJson, sendGatewayRequest } from './gateway-request.js';
+import { sendGatewayRequest } from './gateway-request.js';
 import {
-  createRefundResponseSchema,
-  createStartResponseSchema,
-  createStateResponseSchema,
-  errorCodesSchema,
-  notificationQuerySchema,
+  GATEWAY,
+  assertRefundConfirmed,
+  getRefusalCode,
+  readPaymentRef,
+  readStartResponse,
+  readStateResponse,
 } from './payment-responses.js';
 
-const GATEWAY = 'payment';
 // With one wait for the rate limit, a callback is still answered within Barion's 15 s.
 const TIMEOUT_MS = 9000;
 // Barion answers two state queries per payment in this time.
 const RATE_LIMIT_WINDOW_MS = 5000;
 const MIN_PAYMENT_WINDOW_MS = MINUTE_MS;
-// After these, a request may have been carried out or may succeed later.
-const INCONCLUSIVE_STATUSES = [408, 409, 429];
 
 const getReference = ({ orderId, paymentId }) => `${orderId}_${paymentId}`;
 
 const formatPaymentWindow = (windowMs) =>
   new Date(Math.max(windowMs, MIN_PAYMENT_WINDOW_MS)).toISOString().slice(11, 19);
-
-/** The reason why Barion did not carry out a request, or `null`. Errors also come with status 200. */
-function getErrorCode(response) {
-  const [errorCode] = parseGatewayJson(GATEWAY, response, errorCodesSchema);
-  return errorCode ?? (response.ok ? null : `status ${response.status}`);
-}
-
-function parseSuccess(response, schema) {
-  const errorCode = getErrorCode(response);
-  if (errorCode) throw new GatewayError(GATEWAY, `request failed (${errorCode})`);
-  return parseGatewayJson(GATEWAY, response, schema);
-}
-
-function getRefusalCode(response) {
-  if (response.status >= 500 || INCONCLUSIVE_STATUSES.includes(response.status)) return null;
-  const errorCode = getErrorCode(response);
-  return errorCode === 'InternalServerError' ? null : errorCode;
-}
 
 const buildStartRequest = (payee, payment) => ({
   PaymentType: 'Immediate',
@@ -100,15 +80,12 @@ export function createPaymentGateway({ url, posKey, payee }) {
       await sleep(RATE_LIMIT_WINDOW_MS);
       response = await requestState(payment);
     }
-    const schema = createStateResponseSchema(getReference(payment), payment.transactionRef);
-    return parseSuccess(response, schema);
+    return readStateResponse(response, getReference(payment), payment.transactionRef);
   }
 
   return {
     getPaymentState,
-
-    /** The `paymentRef` in the query of a callback or a redirect, or `undefined`. */
-    readPaymentRef: (query) => notificationQuerySchema.safeParse(query).data,
+    readPaymentRef,
 
     /**
      * `payment` also has `{title, items, windowMs, returnUrl, callbackUrl}`. Resolves to
@@ -117,7 +94,7 @@ export function createPaymentGateway({ url, posKey, payee }) {
     async startPayment(payment) {
       const body = buildStartRequest(payee, payment);
       const response = await postJson('/v2/Payment/Start', payment.paymentId, body);
-      return parseSuccess(response, createStartResponseSchema(getReference(payment)));
+      return readStartResponse(response, getReference(payment));
     },
 
     /** Refunds the whole payment. Resolves to `{failure}`, which is `null` once the money is back. */
@@ -139,7 +116,7 @@ export function createPaymentGateway({ url, posKey, payee }) {
         const { refundedHuf } = await getPaymentState(payment);
         return { failure: refundedHuf >= payment.amountHuf ? null : 'refused' };
       }
-      parseSuccess(response, createRefundResponseSchema(payment.amountHuf));
+      assertRefundConfirmed(response, payment.amountHuf);
       return { failure: null };
     },
   };

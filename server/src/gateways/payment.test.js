@@ -49,7 +49,7 @@ it("refuses the state of another order's payment", async () => {
   const startedPayment = await createGateway().startPayment(createPayment());
   await expect(
     createGateway().getPaymentState({ ...createPayment(), ...startedPayment }),
-  ).rejects.toThrow('unexpected response body');
+  ).rejects.toThrow('PaymentRequestId');
 });
 
 it('keeps the POSKey, which an error response echoes, out of the error', async () => {

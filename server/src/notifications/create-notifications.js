@@ -14,7 +14,8 @@ export async function createNotifications(transaction, { clock, gateways }, mess
     ? sql`id = ANY (${recipients})`
     : sql`id IN (${recipients})`;
   // Only an account that is being deleted holds a lock that conflicts with KEY SHARE.
-  const deliveryCount = await transaction.execute(sql`
+  const deliveryCount = await transaction.execute(
+    sql`
     WITH inserted AS (
       INSERT INTO notifications (user_id, kind, title, body, url, deduplication_key, created_at)
       SELECT id, ${kind}, ${title}, ${body}, ${url}, ${deduplicationKey}, ${clock.now()}
@@ -24,6 +25,8 @@ export async function createNotifications(transaction, { clock, gateways }, mess
     INSERT INTO push_deliveries (notification_id, session_id, is_broadcast, due_at)
     SELECT id, session_id, ${BROADCAST_KINDS.includes(kind)}, ${clock.now()}
     FROM inserted JOIN push_devices USING (user_id)
-    WHERE ${Boolean(gateways.push)}`);
+    WHERE ${Boolean(gateways.push)}`,
+    { name: recipients.length === 1 ? 'notify_user' : undefined },
+  );
   if (deliveryCount > 0) await enqueueJob(transaction, 'send_push_messages');
 }

@@ -97,7 +97,7 @@ export async function createOrders(context, ticketTypeId, requests) {
       await storeAllocation(transaction, context, sale, allocation);
       changedEventId = sale.event.id;
     }
-    const orders = await findOrders(transaction, sql`id = ANY (${getIds(requests)})`);
+    const orders = await findOrders(transaction, getIds(requests));
     const newIds = new Set(getIds(allocation.newOrders));
     return requests.map(
       ({ id }, index) =>

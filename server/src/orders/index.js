@@ -1,6 +1,5 @@
-import { sql } from '../database/sql.js';
 import { abandonOrdersOfDeletedUser, expirePendingOrders } from './close-orders.js';
-import { findOrders } from './order-store.js';
+import { listUserOrders } from './order-store.js';
 import { registerOrderRoutes } from './routes.js';
 import { registerOrderStaffRoutes } from './staff-routes.js';
 
@@ -10,8 +9,8 @@ export const ordersFeature = {
   tasks: [
     { name: 'expire_orders', cron: '* * * * *', workerPool: 'payments', run: expirePendingOrders },
   ],
-  exportUserData: async ({ database }, userId) => ({
-    orders: await findOrders(database, sql`user_id = ${userId}`),
+  exportUserData: async (context, userId) => ({
+    orders: await listUserOrders(context, userId),
   }),
   deleteUserData: abandonOrdersOfDeletedUser,
 };

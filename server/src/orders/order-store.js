@@ -13,9 +13,12 @@ const selectFromRefund = (column) => sql`(
   SELECT ${column} FROM refunds WHERE order_id = orders.id
   ORDER BY completed_at DESC NULLS FIRST, id LIMIT 1)`;
 
-export const ORDER_COLUMNS = sql`
-  orders.*, ${ORDER_ITEMS_JSON} AS items,
-  (SELECT ${EVENT_SUMMARY_JSON} FROM events WHERE events.id = orders.event_id) AS event,
+const BASE_COLUMNS = sql`
+  id, user_id, event_id, status, total_huf, payment_ref, created_at, expires_at,
+  ${ORDER_ITEMS_JSON} AS items,
+  (SELECT ${EVENT_SUMMARY_JSON} FROM events WHERE events.id = orders.event_id) AS event`;
+
+export const ORDER_COLUMNS = sql`${BASE_COLUMNS},
   (SELECT status FROM payments WHERE order_id = orders.id AND payment_url IS NOT NULL
     ORDER BY is_open DESC, created_at DESC LIMIT 1) AS last_payment_status,
   ${selectFromRefund(sql`status`)} AS refund_status,
@@ -26,8 +29,20 @@ export const findOrder = (database, id) =>
     name: 'find_order',
   });
 
-export const findOrders = (database, condition) =>
-  database.queryRows(sql`SELECT ${ORDER_COLUMNS} FROM orders WHERE ${condition}`);
+export const lockOrder = (transaction, id) =>
+  transaction.queryRow(sql`SELECT ${BASE_COLUMNS} FROM orders WHERE id = ${id} FOR NO KEY UPDATE`, {
+    name: 'lock_order',
+  });
+
+export const findOrders = (database, ids) =>
+  database.queryRows(sql`SELECT ${ORDER_COLUMNS} FROM orders WHERE id = ANY (${ids})`, {
+    name: 'find_orders',
+  });
+
+export const listUserOrders = ({ database }, userId) =>
+  database.queryRows(
+    sql`SELECT ${ORDER_COLUMNS} FROM orders WHERE user_id = ${userId} ORDER BY created_at`,
+  );
 
 /** A page of `columns` for the orders that meet `conditions`, latest first. */
 export async function queryOrderPage({ database }, columns, selection) {

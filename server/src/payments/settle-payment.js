@@ -1,21 +1,11 @@
 import { deriveAvailability, isEventOnSale } from '@kapualj/domain/events';
 import { hasSeatsForItems } from '@kapualj/domain/orders';
 import { sql } from '../database/sql.js';
-import { EVENT_SUMMARY_JSON } from '../events/event-store.js';
 import { adjustSoldCounts, invalidateEvent, lockEvent } from '../events/seats.js';
-import { ORDER_ITEMS_JSON } from '../orders/order-store.js';
+import { lockOrder } from '../orders/order-store.js';
 import { createRefunds } from '../refunds/create-refunds.js';
 import { notifyPaymentRejected } from '../refunds/refund-notifications.js';
 import { issueTickets } from '../tickets/issue-tickets.js';
-
-const lockOrder = (transaction, orderId) =>
-  transaction.queryRow(
-    sql`
-      SELECT orders.*, ${ORDER_ITEMS_JSON} AS items, ${EVENT_SUMMARY_JSON} AS event
-      FROM orders JOIN events ON events.id = event_id
-      WHERE orders.id = ${orderId} FOR NO KEY UPDATE OF orders`,
-    { name: 'lock_order' },
-  );
 
 /** Why a payment of `amountHuf` yields no tickets, or `null` if it does. */
 function getRefundReason({ order, lockedEvent, amountHuf, now }) {

@@ -24,13 +24,18 @@ const upsertOpenAttempt = ({ database, clock }, order) =>
  */
 async function storeStartedPayment({ database, clock }, attempt, startedPayment) {
   const changes = { ...startedPayment, dueAt: getNextCheckTime(clock, attempt) };
-  const { paymentUrl } =
-    (await database.queryRow(sql`
+  const updatedCount = await database.execute(
+    sql`
       UPDATE payments SET ${buildAssignments(changes)}
-      WHERE id = ${attempt.paymentId} AND payment_url IS NULL RETURNING payment_url`)) ??
-    (await database.queryRow(
-      sql`SELECT payment_url FROM payments WHERE id = ${attempt.paymentId}`,
-    ));
+      WHERE id = ${attempt.paymentId} AND payment_url IS NULL`,
+    { name: 'store_started_payment' },
+  );
+  const { paymentUrl } =
+    updatedCount > 0
+      ? startedPayment
+      : await database.queryRow(
+          sql`SELECT payment_url FROM payments WHERE id = ${attempt.paymentId}`,
+        );
   return paymentUrl;
 }
 

@@ -1,7 +1,9 @@
 import { sql } from '../database/sql.js';
 import { EVENT_SUMMARY_JSON } from '../events/event-store.js';
 
-export const TICKET_COLUMNS = sql`tickets.*,
+export const TICKET_COLUMNS = sql`
+  tickets.id, order_id, tickets.event_id, ticket_type_id, price_huf, code, qr_payload,
+  tickets.status, used_at,
   (SELECT name FROM ticket_types WHERE ticket_types.id = ticket_type_id) AS ticket_type_name`;
 
 /** For a query on `events`. */
