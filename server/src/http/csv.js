@@ -1,5 +1,22 @@
-import { pipeline } from 'node:stream';
+import { PassThrough, pipeline } from 'node:stream';
 import { stringify } from 'csv-stringify';
+
+const CHUNK_BYTES = 64 * 1024;
+
+/** Compressing and sending each row as a chunk of its own would take most of an export's time. */
+async function* joinChunks(source) {
+  let chunks = [];
+  let byteCount = 0;
+  for await (const chunk of source) {
+    chunks.push(chunk);
+    byteCount += chunk.length;
+    if (byteCount < CHUNK_BYTES) continue;
+    yield Buffer.concat(chunks);
+    chunks = [];
+    byteCount = 0;
+  }
+  yield Buffer.concat(chunks);
+}
 
 /**
  * Streams `rows`, an iterable or async iterable of arrays, as a download that Hungarian Excel opens:
@@ -18,7 +35,7 @@ export function sendCsv(reply, { fileName, header, rows }) {
       number: (value) => ({ value: String(value).replace('.', ','), escape_formulas: false }),
     },
   });
-  const stream = pipeline(rows, stringifier, (error) => {
+  const stream = pipeline(rows, stringifier, joinChunks, new PassThrough(), (error) => {
     if (error) reply.log.warn({ err: error }, 'CSV export interrupted');
   });
   return reply
