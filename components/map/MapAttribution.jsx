@@ -14,7 +14,7 @@ export function MapAttribution({ bottomInset, backgroundColor, isLink }) {
       variant="small"
       weight="regular"
       tone="muted"
-      maxFontSizeMultiplier={1.5}
+      maxScale={1.2}
       className="mb-1.5 overflow-hidden rounded-md px-1.5"
       style={[{ backgroundColor }, !isLink && position]}
     >

@@ -5,12 +5,14 @@ import {
   MAP_LAYERS,
   getLineWidth,
 } from '@kapualj/domain/map-style';
-import { ClipOp, Skia } from '@shopify/react-native-skia';
+import { ClipOp, Skia, StrokeCap, StrokeJoin } from '@shopify/react-native-skia';
 import { getWorldSize } from './camera';
 import { createFont, createPaint, getTextWidth } from './skia-drawing';
 
 // From the middle of a line of text to its baseline, in ems.
 const BASELINE_OFFSET = 0.33;
+// In points. On thinner lines, round ends and corners take time but cannot be seen.
+const MIN_ROUNDED_WIDTH = 4;
 
 function createStyle(palette, typeface) {
   const labelEntries = Object.entries(LABEL_STYLES).map(([kind, { color, fontSize }]) => [
@@ -36,7 +38,10 @@ const isBoxInArea = (box, area, marginX, marginY) =>
 function drawLayers(canvas, style, { tile, area, zoom, unitsPerPoint }) {
   for (const { source, widths, paint } of style.layers) {
     const width = widths ? getLineWidth(widths, zoom) * unitsPerPoint : 0;
+    const isRounded = width >= MIN_ROUNDED_WIDTH * unitsPerPoint;
     paint.setStrokeWidth(width);
+    paint.setStrokeCap(isRounded ? StrokeCap.Round : StrokeCap.Butt);
+    paint.setStrokeJoin(isRounded ? StrokeJoin.Round : StrokeJoin.Miter);
     for (const entry of tile.getEntries(source)) {
       if (isBoxInArea(entry.box, area, width / 2, width / 2))
         canvas.drawPath(tile.getPath(entry), paint);
