@@ -23,7 +23,7 @@ function ArticleImage({ tnode }) {
 
 const RENDERERS = { img: ArticleImage };
 const SYSTEM_FONTS = Object.values(FONT_FAMILIES);
-const TEXT_PROPS = { selectable: true, maxFontSizeMultiplier: MAX_FONT_SCALE };
+const TEXT_PROPS = { maxFontSizeMultiplier: MAX_FONT_SCALE };
 // Each weight is a font family of its own; a bold `fontWeight` would select the system font.
 const BOLD_STYLE = { fontFamily: FONT_FAMILIES.bold, fontWeight: 'normal' };
 const BLOCK_STYLE = { marginTop: 0, marginBottom: 12 };

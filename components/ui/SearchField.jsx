@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
 import { Icon } from './Icon';
 import { TextInput } from './TextInput';
 import { Touchable } from './Touchable';
 
 const MAX_QUERY_LENGTH = 100;
 
-/** `label` is both the accessible name and the placeholder. */
+/** `label` is the accessible name and, where it fits, the placeholder. */
 export function SearchField({ label, value, onChangeText, className = '', ...props }) {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   return (
     <View
       className={`min-h-12 flex-row items-center gap-2 rounded-2xl border border-border bg-raised pl-4 web:focus-within:border-primary ${className}`}
@@ -17,7 +19,7 @@ export function SearchField({ label, value, onChangeText, className = '', ...pro
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={isLargeText ? t('common.search') : label}
         value={value}
         onChangeText={onChangeText}
         maxLength={MAX_QUERY_LENGTH}

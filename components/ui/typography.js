@@ -40,8 +40,9 @@ const VARIANTS = {
 export const MAX_FONT_SCALE = 2;
 
 /** The `style` and `maxFontSizeMultiplier` of a text `variant` in `theme`. */
-export function getTextProps({ colors, textScale }, { variant = 'body', tone, weight } = {}) {
-  const { size, lineHeight, maxScale = MAX_FONT_SCALE, ...defaults } = VARIANTS[variant];
+export function getTextProps({ colors, textScale }, options = {}) {
+  const { size, lineHeight, ...defaults } = VARIANTS[options.variant ?? 'body'];
+  const { tone, weight, maxScale = defaults.maxScale ?? MAX_FONT_SCALE } = options;
   const scale = Math.min(textScale, maxScale);
   return {
     maxFontSizeMultiplier: maxScale,
