@@ -1,5 +1,5 @@
 import { configSchema } from '@kapualj/domain/config';
-import { createContext, use, useEffect, useState, useSyncExternalStore } from 'react';
+import { createContext, use, useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeferredSend } from '../hooks/useDeferredSend';
 import { useIsAppActive } from '../hooks/useIsAppActive';
@@ -33,7 +33,9 @@ export function PushProvider({ children }) {
     if (isAppActive) registration.readState().catch(crashReporter.captureException);
   }, [isAppActive, registration, crashReporter]);
   useEffect(() => (isSignedIn ? registration.resetSession : undefined), [isSignedIn, registration]);
-  useDeferredSend(registration.syncToken, isSignedIn && !state.isSynced);
+  const { revision, syncedRevision } = state;
+  const syncToken = useCallback(() => registration.syncToken(revision), [registration, revision]);
+  useDeferredSend(syncToken, isSignedIn && revision > syncedRevision);
   useSignOutCleanup(() => void pushGateway.setEnabled(false));
   useEffect(
     () => pushGateway.onMessage((message) => handleMessage(services, message)),

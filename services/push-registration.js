@@ -15,7 +15,9 @@ export function createPushRegistration({ api, pushGateway, storage }) {
     permission: null,
     choice: null,
     hasCredentials: true,
-    isSynced: true,
+    // Each change that the server may need to hear of raises `revision`.
+    revision: 0,
+    syncedRevision: 0,
   });
   const runSerially = createSerialRunner();
   // What the server holds for this session: a token, `null` for none, or `undefined` if unknown.
@@ -30,49 +32,51 @@ export function createPushRegistration({ api, pushGateway, storage }) {
     serverToken = token;
   }
 
+  const recordChange = (changes) =>
+    store.setState({ ...changes, revision: store.getState().revision + 1 });
+
   async function applyState() {
-    const state = store.getState();
-    if (state.permission !== 'undetermined') {
-      const isEnabled = isPushEnabled(state);
-      await pushGateway.setEnabled(isEnabled);
-      const device = isEnabled ? await pushGateway.register() : null;
-      if (isEnabled) store.setState({ hasCredentials: Boolean(device) });
-      if (device || !isEnabled) await sendDevice(device);
-    }
-    if (isPushEnabled(store.getState()) !== isPushEnabled(state)) return applyState();
-    return store.setState({ isSynced: true });
+    if (store.getState().permission === 'undetermined') return;
+    const isEnabled = isPushEnabled(store.getState());
+    if (!isEnabled && serverToken === null) return;
+    await pushGateway.setEnabled(isEnabled);
+    const device = isEnabled ? await pushGateway.register() : null;
+    if (isEnabled) store.setState({ hasCredentials: Boolean(device) });
+    if (device || !isEnabled) await sendDevice(device);
   }
 
   return {
     getState: store.getState,
     subscribe: store.subscribe,
 
-    /** After a failure, `isSynced` stays false. */
-    syncToken: () => runSerially(applyState).catch(() => {}),
+    /** Marks `revision` as synced, unless the request fails. */
+    syncToken: (revision) =>
+      runSerially(applyState).then(
+        () => store.setState({ syncedRevision: revision }),
+        () => {},
+      ),
 
     /** The permission and the token can both change while the app is in the background. */
     async readState() {
-      const previousState = store.getState();
+      const storedChoice = await storage.getItem(CHOICE_STORAGE_KEY);
       const permission = await pushGateway.getPermission();
-      const choice = await storage.getItem(CHOICE_STORAGE_KEY);
-      store.setState({ permission, choice: store.getState().choice ?? choice });
-      if (permission !== previousState.permission || isPushEnabled(store.getState())) {
-        store.setState({ isSynced: false });
-      }
+      recordChange({ permission, choice: store.getState().choice ?? storedChoice });
     },
 
     /** Enabling asks for the system's permission if it has not been given. */
     async setEnabled(isEnabled) {
       const choice = isEnabled ? 'enabled' : 'disabled';
       await storage.setItem(CHOICE_STORAGE_KEY, choice);
-      if (isEnabled) store.setState({ permission: await pushGateway.requestPermission() });
-      store.setState({ choice, isSynced: false });
+      const permission = await (isEnabled
+        ? pushGateway.requestPermission()
+        : pushGateway.getPermission());
+      recordChange({ permission, choice });
     },
 
     /** The token ends with its session, so the next session has to send it again. */
     resetSession() {
       serverToken = undefined;
-      store.setState({ isSynced: false });
+      recordChange();
     },
   };
 }

@@ -1,10 +1,11 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDialog } from '../../context/DialogContext';
 import { usePush } from '../../context/PushContext';
+import { useAction } from '../../hooks/useAction';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useReportForm } from '../../hooks/useReportForm';
@@ -34,7 +35,6 @@ export function ReportFlow({ userId, district, refusedId }) {
   const { form, enqueueReport, discardReport } = reportForm;
   const { control } = form;
   const [stepIndex, photoNames] = useWatch({ control, name: ['stepIndex', 'photoNames'] });
-  const { isSubmitting } = useFormState({ control });
   const step = STEPS[stepIndex];
   const headingRef = useRef(null);
   const scrollRef = useRef(null);
@@ -68,7 +68,7 @@ export function ReportFlow({ userId, district, refusedId }) {
     if (await showDialog(getDiscardDialog())) await leaveFlow(discardReport());
   }
 
-  async function confirmStep() {
+  const stepConfirmation = useAction(async () => {
     if (step === 'description') {
       await form.handleSubmit(() =>
         completeFlow(enqueueReport(), !isOnline && t('savedOffline')),
@@ -78,7 +78,7 @@ export function ReportFlow({ userId, district, refusedId }) {
     } else {
       scrollRef.current?.scrollTo({ y: 0, animated: false });
     }
-  }
+  });
 
   const progress = t('flow.progress', { step: stepIndex + 1, stepCount: STEPS.length });
   const nextLabel = t(
@@ -97,9 +97,9 @@ export function ReportFlow({ userId, district, refusedId }) {
     footer: (
       <Button
         label={step === 'description' ? t('flow.submit') : nextLabel}
-        isLoading={isSubmitting}
+        isLoading={stepConfirmation.isPending}
         isDisabled={photos.isBusy}
-        onPress={confirmStep}
+        onPress={stepConfirmation.runAction}
       />
     ),
   };

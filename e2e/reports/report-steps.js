@@ -12,3 +12,15 @@ export async function searchLocation(page, query, resultName) {
 }
 
 export const getDescriptionField = (page) => page.getByRole('textbox', { name: 'A hiba leírása' });
+
+/** Call it before the action that shows the toast: it waits inside the page, and so cannot miss it. */
+export const tapToast = (page, text) =>
+  page.waitForFunction(
+    (label) => {
+      const toast = document.querySelector(`[role="status"] [aria-label^="${label}"]`);
+      toast?.click();
+      return Boolean(toast);
+    },
+    text,
+    { polling: 50 },
+  );

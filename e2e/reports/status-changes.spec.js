@@ -1,5 +1,6 @@
 import { fileReport } from '@kapualj/dev/testing/reports';
 import { expect, test } from '../support/admin.js';
+import { tapToast } from './report-steps.js';
 
 test('a report resolved in the back office arrives as a push, and its reporter can reopen it', async ({
   app,
@@ -24,7 +25,7 @@ test('a report resolved in the back office arrives as a push, and its reporter c
   await admin.page.getByRole('radio', { name: 'Megoldva' }).check();
   await admin.getButton('Elkészült').click();
   await Promise.all([
-    app.getButton('A bejelentett hibát megoldottuk').dispatchEvent('click'),
+    tapToast(page, 'A bejelentett hibát megoldottuk'),
     admin.getButton('Állapot módosítása').click(),
   ]);
 
@@ -53,7 +54,9 @@ test('a report resolved in the back office arrives as a push, and its reporter c
   await expect(newestEntry).toContainText('Folyamatban');
   await expect.poll(async () => (await resident.get('/me/notifications')).body.unreadCount).toBe(0);
 
-  await page.evaluate(() => globalThis.kapualjPush.emitEventCancellation());
-  await app.getButton('Elmarad egy rendezvény').dispatchEvent('click');
+  await Promise.all([
+    tapToast(page, 'Elmarad egy rendezvény'),
+    page.evaluate(() => globalThis.kapualjPush.emitEventCancellation()),
+  ]);
   await expect(page).toHaveURL(/\/tickets/);
 });

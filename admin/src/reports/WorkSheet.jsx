@@ -1,7 +1,8 @@
 import PrintIcon from '@mui/icons-material/PrintRounded';
-import { Box, Button, GlobalStyles, Typography } from '@mui/material';
+import { Box, Button, GlobalStyles, ThemeProvider, Typography, createTheme } from '@mui/material';
 import { useParams } from 'react-router';
 import { useStaffQuery } from '../api/useStaffQuery.js';
+import { lightTheme } from '../theme/theme.js';
 import { Page } from '../ui/Page.jsx';
 import { QueryState } from '../ui/QueryState.jsx';
 import { Section } from '../ui/Section.jsx';
@@ -11,6 +12,7 @@ import { formatReference } from './report-display.js';
 const HANDWRITTEN_FIELDS = ['Elvégzett munka', 'Felhasznált anyag', 'Dátum', 'Aláírás'];
 
 // Black on white in either theme, and without the controls.
+const PRINT_THEME = createTheme(lightTheme);
 const PRINT_STYLES = {
   '@media print': {
     'header, .MuiButtonBase-root, .leaflet-control-zoom': { display: 'none !important' },
@@ -41,12 +43,14 @@ export function WorkSheet() {
           actions={printButton}
         >
           <GlobalStyles styles={PRINT_STYLES} />
-          <Section title="A hiba">
-            <ReportFacts
-              report={report}
-              extraItems={[{ label: 'Felelős', value: report.assigneeName }]}
-            />
-          </Section>
+          <ThemeProvider theme={PRINT_THEME}>
+            <Section title="A hiba">
+              <ReportFacts
+                report={report}
+                extraItems={[{ label: 'Felelős', value: report.assigneeName }]}
+              />
+            </Section>
+          </ThemeProvider>
           <Box sx={{ display: 'grid', gridTemplateColumns: '1fr 1fr', columnGap: 4 }}>
             {HANDWRITTEN_FIELDS.map((label) => (
               <Typography key={label} variant="caption" sx={{ mt: 6, borderTop: 1 }}>
