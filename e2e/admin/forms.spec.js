@@ -39,13 +39,11 @@ test('a form keeps what was typed through every kind of failure', async ({ admin
     await expect(admin.getField('Cím')).toHaveAccessibleDescription('Kötelező megadni.');
     await fillEventForm(admin, { title: TITLE, placeName, price: '3,5' });
     await admin.fillFields({ Kezdés: '2027. 03. 28. 02:30' });
-    await admin
-      .getField('Borítókép')
-      .setInputFiles({
-        name: 'plakat.jpg',
-        mimeType: 'image/jpeg',
-        buffer: Buffer.from('%PDF-1.7'),
-      });
+    await admin.getField('Borítókép').setInputFiles({
+      name: 'plakat.jpg',
+      mimeType: 'image/jpeg',
+      buffer: Buffer.from('%PDF-1.7'),
+    });
     await expect(page.getByText('Ez a fájl nem kép.')).toBeVisible();
     await saveForm();
     await expect(admin.getField('Kezdés')).toHaveAccessibleDescription(/Ez az időpont nem létezik/);

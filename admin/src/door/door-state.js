@@ -1,6 +1,6 @@
 import { DAY_MS } from '@kapualj/domain/budapest-time';
+import { createStore } from '@kapualj/domain/create-store';
 import { hasEventEnded } from '@kapualj/domain/events';
-import { createStore } from '../api/create-store.js';
 
 const isCurrent = ({ event, clockOffsetMs }) =>
   !hasEventEnded(event, Date.now() + clockOffsetMs - DAY_MS);

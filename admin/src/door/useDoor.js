@@ -18,7 +18,7 @@ const loadPromise = door.state.loadState();
 
 export function useDoorState() {
   use(loadPromise);
-  return useSyncExternalStore(door.state.addListener, door.state.getState);
+  return useSyncExternalStore(door.state.subscribe, door.state.getState);
 }
 
 /** Keeps the queue uploaded, and the manifest of `eventId` current if that is given. */

@@ -59,8 +59,9 @@ function EventNotice() {
   return (
     event?.hasOrders && (
       <Alert severity="info">
-        Erre az eseményre már van rendelés. Az új ár csak az új rendelésekre érvényes. Ha az esemény
-        elmarad, jegypénztáros vagy adminisztrátor mondhatja le.
+        Erre az eseményre már van rendelés. Az új ár csak az új rendelésekre érvényes; új kezdésről
+        vagy helyszínről értesítjük a vásárlókat. Ha az esemény elmarad, jegypénztáros vagy
+        adminisztrátor mondhatja le.
       </Alert>
     )
   );

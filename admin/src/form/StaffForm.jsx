@@ -60,6 +60,7 @@ export function StaffForm({
     pristineValuesRef.current = null;
     setState(createState(record));
   });
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- It depends on the form's values, which live outside React.
   useEffect(() => showNewerRecord(), [record]);
 
   async function saveValues(values) {

@@ -1,6 +1,6 @@
+import { createStore } from '@kapualj/domain/create-store';
 import { hasAnyRole } from '@kapualj/domain/staff-roles';
 import { useSyncExternalStore } from 'react';
-import { createStore } from '../api/create-store.js';
 
 // `account` is `undefined` until the server has been asked, and `null` for a guest.
 const store = createStore({ account: undefined, isExpired: false });
@@ -11,15 +11,15 @@ export const setAccount = (account) => store.setState({ account, isExpired: fals
 export function waitForSignIn() {
   store.setState({ isExpired: true });
   return new Promise((resolve) => {
-    const removeListener = store.addListener(() => {
+    const unsubscribe = store.subscribe(() => {
       if (store.getState().isExpired) return;
-      removeListener();
+      unsubscribe();
       resolve();
     });
   });
 }
 
-export const useSession = () => useSyncExternalStore(store.addListener, store.getState);
+export const useSession = () => useSyncExternalStore(store.subscribe, store.getState);
 
 export const useAccount = () => useSession().account;
 
