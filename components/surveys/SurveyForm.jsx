@@ -82,7 +82,7 @@ export function SurveyForm({ resource, onSubmitted }) {
       footer={!isLoading && footer}
     >
       {isLargeText && <SubmitNotice />}
-      <SurveyIntroduction survey={survey} />
+      <SurveyIntroduction title={survey.title} description={survey.description} />
       {isLoading ? (
         <Skeleton />
       ) : (

@@ -1,12 +1,12 @@
 import { Text } from '../ui/Text';
 
-export function SurveyIntroduction({ survey }) {
+export function SurveyIntroduction({ title, description }) {
   return (
     <>
       <Text isHeading variant="title">
-        {survey.title}
+        {title}
       </Text>
-      {survey.description !== '' && <Text tone="muted">{survey.description}</Text>}
+      {description ? <Text tone="muted">{description}</Text> : null}
     </>
   );
 }

@@ -18,7 +18,7 @@ export function SurveyOutcome({ survey, isJustSubmitted }) {
   const state = isJustSubmitted ? 'submitted' : earlierState;
   return (
     <>
-      <SurveyIntroduction survey={survey} />
+      <SurveyIntroduction title={survey.title} description={survey.results && survey.description} />
       {state === 'closed' && survey.isAnswered && (
         <Badge label={t('surveys.badges.answered')} {...STATE_STYLES.answered} />
       )}

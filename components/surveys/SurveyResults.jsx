@@ -12,11 +12,11 @@ function ResultBar({ label, count, percent, isHighest }) {
   const { t } = useTranslation();
   return (
     <View className="gap-1">
-      <View aria-hidden className="flex-row items-end gap-3">
-        <Text weight={isHighest ? 'bold' : 'regular'} className="flex-1">
+      <View aria-hidden className="flex-row flex-wrap items-end justify-between gap-x-3">
+        <Text weight={isHighest ? 'bold' : 'regular'} className="max-w-full">
           {label}
         </Text>
-        <Text variant="label" tone="accent" style={{ flexShrink: 0 }}>{`${percent}%`}</Text>
+        <Text variant="label" tone="accent">{`${percent}%`}</Text>
       </View>
       <ProgressBar
         isThick

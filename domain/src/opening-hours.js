@@ -9,7 +9,7 @@ export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 const getDigit = (text, index) => text.charCodeAt(index) - 48;
 
-// Allocates nothing, because the "open now" filter calls it for every interval of every place.
+// Allocates nothing, because the "open now" filter calls it for every place.
 const toDayMinute = (time) =>
   getDigit(time, 0) * 600 + getDigit(time, 1) * 60 + getDigit(time, 3) * 10 + getDigit(time, 4);
 
@@ -29,18 +29,21 @@ const getMinutesUntil = (fromWeekMinute, toWeekMinute) =>
 const toWeekMinute = (localDateTime) =>
   getWeekday(localDateTime.slice(0, 10)) * DAY_MINUTES + toDayMinute(localDateTime.slice(11));
 
-const isOpenAtWeekMinute = (hours, weekMinute) =>
-  hours.some(
-    (interval) => getMinutesUntil(getStartMinute(interval), weekMinute) < getDuration(interval),
+function isOpenAtWeekMinute(hours, weekMinute) {
+  const today = Math.floor(weekMinute / DAY_MINUTES) % 7;
+  const yesterday = (today + 6) % 7;
+  return hours.some(
+    (interval) =>
+      (interval.weekday === today || interval.weekday === yesterday) &&
+      getMinutesUntil(getStartMinute(interval), weekMinute) < getDuration(interval),
   );
+}
 
 /** A `(place) => boolean` for filtering many places, which converts `instant` only once. */
 export function createOpenFilter(instant) {
   const weekMinute = toWeekMinute(toLocalDateTime(instant));
   return ({ hours }) => isOpenAtWeekMinute(hours, weekMinute);
 }
-
-export const isPlaceOpen = (place, instant) => createOpenFilter(instant)(place);
 
 function findNextChange(hours, weekMinute, isOpen) {
   const minutesToChange = Math.min(

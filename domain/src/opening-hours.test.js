@@ -1,7 +1,12 @@
 import { array, assert, integer, property, record } from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { MINUTE_MS, resolveLocalDateTime } from './budapest-time.js';
-import { formatDayMinute, getOpeningStatus, getWeekTable, isPlaceOpen } from './opening-hours.js';
+import {
+  createOpenFilter,
+  formatDayMinute,
+  getOpeningStatus,
+  getWeekTable,
+} from './opening-hours.js';
 
 const createHours = (open, close, weekdays = [0, 1, 2, 3, 4, 5, 6]) =>
   weekdays.map((weekday) => ({ weekday, open, close }));
@@ -56,7 +61,8 @@ describe('getOpeningStatus', () => {
         const getInstant = (minutes) => startMs + (step * 30 + minutes) * MINUTE_MS;
         const { state, nextChange } = getOpeningStatus(hours, getInstant(0));
         for (let minutes = 0; minutes <= (nextChange?.minutesToChange ?? 0); minutes += 30) {
-          const isUnchanged = isPlaceOpen({ hours }, getInstant(minutes)) === (state === 'open');
+          const isUnchanged =
+            createOpenFilter(getInstant(minutes))({ hours }) === (state === 'open');
           expect(isUnchanged).toBe(minutes !== nextChange?.minutesToChange);
         }
       }),

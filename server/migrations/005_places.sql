@@ -14,7 +14,7 @@ CREATE TABLE places (
   photo_ids uuid[] NOT NULL DEFAULT '{}',
   -- Such as node/123.
   osm_id text,
-  -- The name and address under which an import knows the place, whatever staff change later.
+  -- The name and address under which an import first knew the place, whatever changes later.
   import_key text,
   -- The fields that staff have set by hand, which an import leaves alone.
   edited_fields text[] NOT NULL DEFAULT '{}',

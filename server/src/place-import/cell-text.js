@@ -1,3 +1,7 @@
+import { MAX_IMPORT_COLUMNS } from '@kapualj/domain/place-import';
+
+// Above the limit of every field, so a cut value is still refused as too long.
+const MAX_CELL_LENGTH = 2500;
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\ufeff]/g;
 // What people, spreadsheets and statistics programs write for a missing value.
 const MISSING_VALUE = /^(?:[-–—?]+|NA|NaN|NULL|null|[nN][/.] ?[aA]\.?|[nN]incs(?: adat)?)$/;
@@ -8,17 +12,18 @@ export function toCellText(value) {
   if (value instanceof Date) return value.toJSON() ?? '';
   if (value === '' || value === undefined || typeof value === 'object') return '';
   const text = String(value)
-    .toWellFormed()
     .normalize('NFC')
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
+    .trim()
+    .slice(0, MAX_CELL_LENGTH)
+    .toWellFormed();
   return MISSING_VALUE.test(text) || SPREADSHEET_ERROR.test(text) ? '' : text;
 }
 
 /** `{rowNumber, cells}`, or `null` for a row with no value. */
 export function createTableRow(values, rowNumber) {
-  const cells = values.map(toCellText);
+  const cells = values.slice(0, MAX_IMPORT_COLUMNS).map(toCellText);
   return cells.some(Boolean) ? { rowNumber, cells } : null;
 }
 

@@ -132,6 +132,13 @@ describe('importing again', () => {
     expect(await listPlaces()).toMatchObject([{ ...POSITION, phone: BAKERY_ROW[5], version: 1 }]);
   });
 
+  it('recognises a place in a file with no addresses, and again in the first file', async () => {
+    await importRows([BAKERY_ROW]);
+    await postImport(editor, 'Név;Lat;Lon;Web\nKovászos Pékség;47.5301;19.06;pekseg.example');
+    await importRows([BAKERY_ROW]);
+    expect(await listPlaces()).toMatchObject([{ ...POSITION, version: 3 }]);
+  });
+
   it('fills in a place that staff created, without duplicating it', async () => {
     await createTestPlace(backend, { name: 'Kovászos pékség', address: 'Fő utca 5' });
     await importRows([BAKERY_ROW]);

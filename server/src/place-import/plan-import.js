@@ -15,10 +15,9 @@ const createMessage = ({ rowNumber = null, name = '' }, { code, value = '' }) =>
 function indexStoredPlaces(storedPlaces, district) {
   const matcher = createPlaceMatcher();
   for (const place of storedPlaces) {
-    if (place.importKey) matcher.addPlace(place, place.importKey);
-    if (!place.importKey || place.editedFields.length > 0) {
-      matcher.addPlace(place, getImportKey(place, district.name));
-    }
+    const currentKey = getImportKey(place, district.name);
+    matcher.addPlace(place, currentKey);
+    if (place.importKey && place.importKey !== currentKey) matcher.addPlace(place, place.importKey);
   }
   return matcher;
 }
@@ -35,7 +34,11 @@ function planUpdate(stored, place) {
   );
   const keptFields = changedFields.filter((field) => stored.editedFields.includes(field));
   const appliedFields = changedFields.filter((field) => !keptFields.includes(field));
-  const row = { ...stored, osmId: place.osmId ?? stored.osmId, importKey: place.importKey };
+  const row = {
+    ...stored,
+    osmId: place.osmId ?? stored.osmId,
+    importKey: stored.importKey ?? place.importKey,
+  };
   for (const key of appliedFields.flatMap((field) => PROPERTIES_BY_FIELD[field])) {
     row[key] = place[key];
   }

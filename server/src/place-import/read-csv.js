@@ -6,8 +6,16 @@ import { findHeader, selectBest } from './table-header.js';
 const DELIMITERS = [';', ',', '\t'];
 const SAMPLE_LENGTH = 16_384;
 
+/** Refuses a file that is far too long by counting its lines, which is quicker than parsing them. */
+function assertLineCount(text) {
+  const unquotedText = text.replace(/"[^"]*"/g, (quoted) => (quoted === '""' ? '' : 'x'));
+  const filledLine = /[^\s;,].*/g;
+  for (let lineCount = 1; filledLine.test(unquotedText); lineCount += 1) {
+    assertRowCount(lineCount - HEADER_SEARCH_ROW_COUNT);
+  }
+}
+
 function parseRows(text, options) {
-  let rowCount = 0;
   return parse(text, {
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
@@ -15,12 +23,7 @@ function parseRows(text, options) {
     skip_empty_lines: true,
     ltrim: true,
     ...options,
-    on_record(values, { records, empty_lines: emptyLineCount }) {
-      const row = createTableRow(values, records + emptyLineCount);
-      if (row) rowCount += 1;
-      assertRowCount(rowCount - HEADER_SEARCH_ROW_COUNT);
-      return row;
-    },
+    on_record: (values, info) => createTableRow(values, info.records + info.empty_lines),
   });
 }
 
@@ -36,6 +39,7 @@ function selectDelimiter(text) {
 
 /** The rows that are not empty, numbered as a spreadsheet shows them. */
 export function readCsvRows(text) {
+  assertLineCount(text);
   try {
     return parseRows(text, { delimiter: selectDelimiter(text) });
   } catch (error) {

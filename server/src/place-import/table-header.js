@@ -41,7 +41,7 @@ function matchTitle(title) {
 
 /** The field of each title. Titles that compete equally for a field are left for staff to map. */
 function detectFields(titles) {
-  const matches = titles.slice(0, MAX_IMPORT_COLUMNS).map(matchTitle);
+  const matches = titles.map(matchTitle);
   return matches.map((match) => {
     const isContested = matches.some(
       (other) => other !== match && other.field === match.field && other.isExact >= match.isExact,
