@@ -42,9 +42,7 @@ const renderFramedRedirect = (url) =>
   renderMockPage(
     'Visszatérés az alkalmazásba',
     `<script data-url="${escapeHtml(url)}">
-      const { url } = document.currentScript.dataset;
-      const reportUrl = () => parent.postMessage({ url }, '*');
-      fetch(url, { mode: 'no-cors' }).then(reportUrl, reportUrl);
+      parent.postMessage({ url: document.currentScript.dataset.url }, '*');
     </script>`,
   );
 

@@ -1,17 +1,18 @@
 import { idParamsSchema } from '@kapualj/domain/common-schemas';
 import { paymentStartSchema } from '@kapualj/domain/orders';
+import { html } from '../html/template.js';
 import { createFieldError } from '../http/api-error.js';
+import { renderPage } from '../public-pages/layout.js';
 import { triggerPaymentCheck } from './check-payment.js';
 import { CALLBACK_PATH, RETURN_PATH, startPayment } from './start-payment.js';
 
 // The app closes its payment sheet at this address; a bank's app may open it in the system browser.
-const RETURN_PAGE = `<!doctype html>
-<html lang="hu"><meta charset="utf-8"><meta name="viewport" content="width=device-width">
-<meta name="color-scheme" content="light dark"><link rel="icon" href="data:,">
-<title>Kapualj: fizetés</title>
-<main style="font: 17px/1.5 system-ui, sans-serif; margin: 20vh auto; max-width: 24rem; padding: 1.5rem">
-<h1>Visszatérhet a Kapualj alkalmazásba</h1>
-<p>A fizetés eredményét és a jegyeit a Jegyeim menüpontban találja.</p></main></html>`;
+const RETURN_PAGE = {
+  eyebrow: 'Fizetés',
+  title: 'Visszatérhet az alkalmazásba',
+  content: html`<p>A fizetés eredményét és a jegyeit a Jegyeim menüpontban találja.</p>`,
+  appPath: 'tickets',
+};
 
 export function registerPaymentRoutes(app, context) {
   const readPaymentRef = ({ query }) => context.gateways.payment?.readPaymentRef(query);
@@ -42,6 +43,6 @@ export function registerPaymentRoutes(app, context) {
         request.log.warn({ err: error }, 'Payment check after the redirect failed'),
       );
     }
-    return reply.type('text/html; charset=utf-8').send(RETURN_PAGE);
+    return reply.type('text/html; charset=utf-8').send(await renderPage(context, RETURN_PAGE));
   });
 }
