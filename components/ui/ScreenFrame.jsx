@@ -1,12 +1,15 @@
+import { useState } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
-import { BackButton } from './BackButton';
 import { Glows } from './Glows';
+import { HeroBar } from './HeroBar';
 import { SCREEN_GAP, SCREEN_PADDING, useBottomInset, useIsTabScreen } from './layout';
 import { ScreenHeader } from './ScreenHeader';
 
 const VERTICAL_PADDING = 14;
+// Just before the text under a cover reaches the buttons.
+const HERO_SCROLL_OFFSET = 130;
 // In a browser LegendList renders plain DOM, which knows no React Native shorthand or prop.
 const HORIZONTAL_PADDING_STYLE = { paddingLeft: SCREEN_PADDING, paddingRight: SCREEN_PADDING };
 const KEYBOARD_PROPS = Platform.select({ native: { keyboardShouldPersistTaps: 'handled' } });
@@ -19,6 +22,7 @@ export function ScreenFrame({ hero, toolbar, footer, resource, renderBody, ...he
   const { colors, isLargeText } = useTheme();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const [isHeroScrolledAway, setIsHeroScrolledAway] = useState(false);
   const isHeaderFixed = !useIsTabScreen() && !isLargeText;
   const titleHeader = !hero && Boolean(headerProps.title) && (
     <View style={{ gap: SCREEN_GAP }}>
@@ -34,6 +38,11 @@ export function ScreenFrame({ hero, toolbar, footer, resource, renderBody, ...he
   );
   const scrollProps = {
     ...KEYBOARD_PROPS,
+    ...(hero && {
+      scrollEventThrottle: 16,
+      onScroll: ({ nativeEvent }) =>
+        setIsHeroScrolledAway(nativeEvent.contentOffset.y > HERO_SCROLL_OFFSET),
+    }),
     contentContainerStyle: {
       ...HORIZONTAL_PADDING_STYLE,
       paddingTop: hero || (titleHeader && isHeaderFixed) ? 0 : VERTICAL_PADDING,
@@ -55,22 +64,7 @@ export function ScreenFrame({ hero, toolbar, footer, resource, renderBody, ...he
       <Glows />
       {/* Android draws edge to edge and no longer resizes the window, so both platforms pad. */}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: insets.top }}>
-        {hero && (
-          <>
-            <View
-              className="absolute z-10"
-              style={{ top: insets.top + VERTICAL_PADDING, left: SCREEN_PADDING }}
-            >
-              <BackButton onPress={headerProps.onBack} />
-            </View>
-            <View
-              className="absolute z-10 flex-row gap-2"
-              style={{ top: insets.top + VERTICAL_PADDING, right: SCREEN_PADDING }}
-            >
-              {headerProps.actions}
-            </View>
-          </>
-        )}
+        {hero && <HeroBar {...headerProps} isOpaque={isHeroScrolledAway} />}
         {isHeaderFixed && titleHeader && (
           <View
             style={{
