@@ -76,6 +76,7 @@ export default function HomeScreen() {
       )}
       {pinnedItem && (
         <Banner
+          tone="accent"
           icon="megaphone"
           label={t('news.pinned', { title: pinnedItem.title })}
           message={pinnedItem.title}
