@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { EXPO_CLI_PATH, EXPO_ENVIRONMENT, PROJECT_DIRECTORY } from './web-build.js';
+import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from './web-build.js';
 
 const PLATFORMS = ['ios', 'android'];
 
@@ -16,12 +16,12 @@ export async function exportNativeBundles(projectDirectory, extraArguments = [])
   await promisify(execFile)(
     process.execPath,
     [
-      ...[EXPO_CLI_PATH, 'export', projectDirectory, '--output-dir', outputDirectory],
+      ...[EXPO_CLI_PATH, 'export', '--output-dir', outputDirectory],
       ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
       ...['--source-maps', '--dump-assetmap', ...extraArguments],
     ],
     {
-      cwd: PROJECT_DIRECTORY,
+      cwd: projectDirectory,
       env: { ...process.env, ...EXPO_ENVIRONMENT, NODE_ENV: 'production' },
     },
   );
