@@ -6,23 +6,23 @@ const SWEEP_TASKS = ['expire_orders', 'reconcile_payments', 'send_due_refunds'];
 const ROUND_INTERVAL_MS = 1000;
 const MAX_ROUNDS = 180;
 
-/** Brings every deadline and lease forward to now, and resolves to the number of unfinished rows. */
+/** Brings every deadline and lease forward to now, and resolves to the unfinished rows. */
 async function advanceDueTimes({ database, clock }) {
   const now = clock.now();
-  const unfinishedRows = [
+  const updates = [
     [sql`orders`, sql`status = 'pending'`, sql`expires_at = ${now}`],
     [sql`payments`, sql`due_at IS NOT NULL`, sql`due_at = ${now}, leased_until = ${now}`],
     [sql`refunds`, sql`due_at IS NOT NULL`, sql`due_at = ${now}`],
   ];
-  for (const [table, condition, assignments] of unfinishedRows) {
+  for (const [table, condition, assignments] of updates) {
     await database.execute(sql`
       UPDATE ${table} SET ${assignments}
       WHERE id IN (SELECT id FROM ${table} WHERE ${condition} FOR NO KEY UPDATE SKIP LOCKED)`);
   }
-  return database.execute(sql`
-    SELECT FROM orders WHERE status = 'pending'
-    UNION ALL SELECT FROM payments WHERE due_at IS NOT NULL
-    UNION ALL SELECT FROM refunds WHERE status <> 'succeeded'`);
+  return database.queryRows(sql`
+    SELECT to_json(orders) AS row FROM orders WHERE status = 'pending'
+    UNION ALL SELECT to_json(payments) FROM payments WHERE due_at IS NOT NULL
+    UNION ALL SELECT to_json(refunds) FROM refunds WHERE status <> 'succeeded'`);
 }
 
 /**
@@ -34,11 +34,15 @@ export async function waitForRecovery(cluster, clerk) {
   paymentMock.clearFaults();
   paymentMock.refuseRefunds({ count: 0 });
   paymentMock.expireOpenPayments();
+  let unfinishedRows = [];
   for (let round = 0; round < MAX_ROUNDS && cluster.crashes.length === 0; round += 1) {
-    if ((await advanceDueTimes(cluster)) === 0) return;
+    unfinishedRows = await advanceDueTimes(cluster);
+    if (unfinishedRows.length === 0) return;
     for (const task of SWEEP_TASKS) await enqueueJob(database, task, {}, { jobKey: task });
     await clerk.post('/staff/refunds/retry');
     await sleep(ROUND_INTERVAL_MS);
   }
-  throw new Error('Orders, payments or refunds remain unfinished');
+  throw new Error(
+    `Recovery left ${unfinishedRows.length} rows unfinished: ${JSON.stringify(unfinishedRows.slice(0, 3))}`,
+  );
 }

@@ -1,17 +1,10 @@
 import { STATUS_CODES } from 'node:http';
+import { isTransientError } from '../database/transient-errors.js';
 import { GatewayError } from '../gateways/gateway-request.js';
 import { ApiError, createValidationError } from './api-error.js';
 
 const RETRY_AFTER_SECONDS = 5;
 const MAX_REPORTED_FIELD_ERRORS = 20;
-
-// SQLSTATE: connection failure, deadlock or serialization failure, exhausted resources, lock
-// timeout and operator intervention. A retry can succeed after each of them.
-const TRANSIENT_ERROR_CODE =
-  /^(08...|40...|53...|55P03|57...|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/;
-// pg reports these without a code.
-const TRANSIENT_ERROR_MESSAGE =
-  /^(Connection terminated|timeout exceeded when|Client .* not queryable)/;
 
 function toApiError(error, request) {
   if (error instanceof ApiError) return error;
@@ -33,7 +26,7 @@ function toApiError(error, request) {
   if (error.statusCode >= 400 && error.statusCode < 500) {
     return new ApiError(error.statusCode, 'malformed_request', error.message);
   }
-  if (TRANSIENT_ERROR_CODE.test(error.code) || TRANSIENT_ERROR_MESSAGE.test(error.message)) {
+  if (isTransientError(error)) {
     return new ApiError(503, 'unavailable', 'The database is temporarily unavailable');
   }
   return new ApiError(500, 'internal_error', `Unexpected error in request ${request.id}`);

@@ -1,12 +1,10 @@
 import { parseCronItems, run } from 'graphile-worker';
-import { createPool } from '../database/database.js';
 import { recordHeartbeat } from './heartbeat.js';
+import { createQueuePool } from './queue-pool.js';
 import { createWorkerLogger } from './worker-logger.js';
 
 // Payment tasks have workers of their own, so a large push fan-out cannot delay them.
 const CONCURRENCY_BY_WORKER_POOL = { default: 4, payments: 8 };
-// One LISTEN connection per worker pool; the rest fetch and complete jobs.
-const QUEUE_CONNECTION_COUNT = 6;
 
 /** Every feature's tasks: `{name, run(context, payload), cron?, workerPool?}`. `cron` is in UTC. */
 export const getTasks = ({ features }) => features.flatMap(({ tasks = [] }) => tasks);
@@ -20,8 +18,8 @@ const toCronItem = ({ name, cron }) => ({
 
 /** Starts processing jobs and returns a function that stops once the running ones have ended. */
 export async function startWorker(context, { isCronEnabled = true } = {}) {
-  const { settings, logger } = context;
-  const pgPool = createPool(settings.databaseUrl, QUEUE_CONNECTION_COUNT, logger);
+  let isStopping = false;
+  const pgPool = createQueuePool(context, () => !isStopping);
   const runners = [];
   for (const [poolName, concurrency] of Object.entries(CONCURRENCY_BY_WORKER_POOL)) {
     const tasks = getTasks(context).filter(({ workerPool = 'default' }) => workerPool === poolName);
@@ -30,9 +28,7 @@ export async function startWorker(context, { isCronEnabled = true } = {}) {
         pgPool,
         concurrency,
         noHandleSignals: true,
-        // Only the batched path retries after a lost connection; the other one ends the process.
-        preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-        logger: createWorkerLogger(logger),
+        logger: createWorkerLogger(context.logger),
         taskList: Object.fromEntries(
           tasks.map((task) => [
             task.name,
@@ -45,7 +41,6 @@ export async function startWorker(context, { isCronEnabled = true } = {}) {
       }),
     );
   }
-  let isStopping = false;
   // The unhandled rejection ends the process, so that its supervisor starts a working one.
   Promise.race(runners.map(({ promise }) => promise)).then(() => {
     if (!isStopping) throw new Error('A job runner stopped unexpectedly');
