@@ -1,5 +1,5 @@
+import { createStore } from '@kapualj/domain/create-store';
 import { createSerialRunner } from '../utils/create-serial-runner';
-import { createStore } from '../utils/create-store';
 
 const CHOICE_STORAGE_KEY = 'pushChoice';
 

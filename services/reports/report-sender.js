@@ -1,6 +1,6 @@
+import { createStore } from '@kapualj/domain/create-store';
 import { reportSchema } from '@kapualj/domain/reports';
 import { createSerialRunner } from '../../utils/create-serial-runner';
-import { createStore } from '../../utils/create-store';
 import { REQUEST_TIMEOUT_MS } from '../api/http-request';
 
 // A 2G uplink. A slower upload counts as stalled.

@@ -7,8 +7,9 @@ import { convertHeic } from './convert-heic.js';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
 
-// Leaves a core to the event loop, and half of libuv's four threads to compression and file access.
-const limitConcurrency = pLimit(availableParallelism() > 2 ? 2 : 1);
+// Leaves cores to the event loop and a database on the same host, and half of libuv's four threads
+// to compression and file access.
+const limitConcurrency = pLimit(availableParallelism() > 4 ? 2 : 1);
 
 // No upload is decoded twice, so libvips's cache would only hold memory and open files.
 sharp.cache(false);
