@@ -1,6 +1,6 @@
+import { createStore } from '@kapualj/domain/create-store';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
-import { createStore } from '../utils/create-store';
 
 /** Observable `{isOnline, isCellular, isAppActive}`. */
 export function createDeviceStatus() {

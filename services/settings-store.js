@@ -1,6 +1,6 @@
+import { createStore } from '@kapualj/domain/create-store';
 import { userSchema } from '@kapualj/domain/users';
 import { z } from 'zod';
-import { createStore } from '../utils/create-store';
 import { parseJson } from '../utils/parse-json';
 
 const STORAGE_KEY = 'settings';

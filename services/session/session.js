@@ -1,6 +1,6 @@
+import { createStore } from '@kapualj/domain/create-store';
 import { sessionSchema, signInResultSchema, userSchema } from '@kapualj/domain/users';
 import { z } from 'zod';
-import { createStore } from '../../utils/create-store';
 import { parseJson } from '../../utils/parse-json';
 import { sendHttpRequest } from '../api/http-request';
 

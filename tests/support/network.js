@@ -1,5 +1,5 @@
+import { createStore } from '@kapualj/domain/create-store';
 import { convertFormDataAsync } from 'expo/src/winter/fetch/convertFormData';
-import { createStore } from '../../utils/create-store';
 import { addResetHandler } from './device';
 
 const INITIAL_STATE = { connectionType: 'wifi', interceptRequest: null };
