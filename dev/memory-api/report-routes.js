@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { assertFound } from '@kapualj/server/http/api-error';
-import { assertInsideDistrict } from '@kapualj/server/reports/create-report';
+import { isInsideBoundary } from '@kapualj/domain/geo';
+import { assertFound, createFieldError } from '@kapualj/server/http/api-error';
 import { readReportUpload } from '@kapualj/server/reports/report-upload';
 import { RESIDENT_ACCESS, createList, getRecord } from './records.js';
 
@@ -29,7 +29,9 @@ export function registerReportRoutes(app, context) {
   app.post('/reports', RESIDENT_ACCESS, (request, reply) =>
     readReportUpload(request, async (fields, photoPaths) => {
       const { session } = request;
-      assertInsideDistrict(context, fields);
+      if (!isInsideBoundary(fields, context.districtMap.boundary)) {
+        throw createFieldError('lat', 'the position is outside the district', 'outside_district');
+      }
       const photos = await Promise.all(photoPaths.map((photoPath) => readFile(photoPath)));
       if (!session.reports.some(({ id }) => id === fields.id)) {
         storeReport(session, fields, photos);

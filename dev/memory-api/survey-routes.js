@@ -28,15 +28,13 @@ export function registerSurveyRoutes(app, { state, clock }) {
       const submittedAt = clock.now();
       assertAcceptable(getSurvey(request), body.answers, submittedAt);
       session.answeredSurveyIds.push(params.id);
-      reply
-        .code(201)
-        .send({
-          ...body,
-          id: randomUUID(),
-          surveyId: params.id,
-          userId: session.user.id,
-          submittedAt,
-        });
+      reply.code(201).send({
+        ...body,
+        id: randomUUID(),
+        surveyId: params.id,
+        userId: session.user.id,
+        submittedAt,
+      });
     },
   );
 }

@@ -29,9 +29,8 @@ const areResponsesSaved = (paths) =>
 test('after one online start on Home, everything opens offline', async ({ app, page, backend }) => {
   const resident = await backend.signInResident();
   const { tickets } = await buyTickets(resident, await createTestEvent(backend));
-  const [article, event] = await Promise.all(
-    ['/news', '/events'].map(async (path) => (await backend.guest.get(path)).body.items[0]),
-  );
+  const [article] = (await backend.guest.get('/news')).body.items;
+  const [event] = (await backend.guest.get('/events?category=Koncert')).body.items;
 
   await page.addInitScript(recordDatabaseCalls);
   await app.open('/', { resident });

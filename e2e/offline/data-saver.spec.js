@@ -1,5 +1,6 @@
 import { createTestEvent } from '@kapualj/dev/testing/events';
 import { createTestOrder } from '@kapualj/dev/testing/orders';
+import { MINUTE_MS } from '@kapualj/domain/budapest-time';
 import { expect, test } from '../support/fixtures.js';
 
 const getPaths = ({ requests }) => requests.map((request) => new URL(request.url()).pathname);
@@ -16,16 +17,18 @@ test('data saver on cellular loads no image, and each list once in 30 minutes', 
   app,
   page,
 }) => {
-  await page.clock.install();
+  // Unlike `fastForward`, this does not time out a request that is still open.
+  const setClockAhead = (minutes) => page.clock.setSystemTime(Date.now() + minutes * MINUTE_MS);
+  await setClockAhead(0);
   await app.open('/', { settings: { dataSaver: true }, connectionType: 'cellular' });
   await visitEvents({ app, page });
-  await page.clock.fastForward('20:00');
+  await setClockAhead(20);
   await visitEvents({ app, page });
   expect(getPaths(app).filter((path) => path.startsWith('/images'))).toEqual([]);
   expect(getPaths(app)).toEqual([...new Set(getPaths(app))]);
   expect(getPaths(app)).not.toContain('/places');
 
-  await page.clock.fastForward('10:00');
+  await setClockAhead(31);
   await visitEvents({ app, page });
   await expect
     .poll(() => ['/news', '/events'].map((path) => countRequests(app, path)))

@@ -21,6 +21,8 @@ export const test = baseTest.extend({
 
   async app({ page, backend }, provideFixture) {
     await provideFixture(await createAppDriver(page, { appUrl: process.env.APP_URL, backend }));
+    // A request that reached the stopping backend would log a CORS error.
+    await page.close();
   },
 
   /** Fails the test unless this list is empty at its end. Splice out the messages that it expects. */

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { BackHandler, Linking, Platform } from 'react-native';
+import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { openApp, pressButton, setUpBackend, waitForPathname } from '../support/app';
 import { requestNavigation } from '../support/web-view';
@@ -38,10 +38,9 @@ it('loads the exact address with no token, and hands other links to the system',
 });
 
 it('shows the host and progress, goes back, and retries a failed page', async () => {
-  const backListeners = jest.spyOn(BackHandler, 'addEventListener').mock;
   const pressBack = (buttonName) =>
     Platform.OS === 'android'
-      ? act(async () => backListeners.lastCall[1]())
+      ? act(async () => DeviceEventEmitter.emit('hardwareBackPress'))
       : pressButton(buttonName);
   await openBrowser(PAGE_URL);
   emitEvent('loadProgress', { nativeEvent: { progress: 0.4 } });
