@@ -73,7 +73,6 @@ test('a report filed offline with a photo waits, outlives restarts, and is submi
 test('a guest with location denied signs in, searches for the street and follows a report there', async ({
   app,
   page,
-  backend,
 }) => {
   await app.open('/reports');
   await app.getButton('Új bejelentés').click();
