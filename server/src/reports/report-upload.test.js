@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, rm, utimes, writeFile } from 'node:fs/promises';
 import { request as createRequest } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -14,6 +14,7 @@ import { setUpBackend } from '@kapualj/dev/testing/vitest-backend';
 import { MAX_IMAGE_BYTES } from '@kapualj/domain/limits';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { sql } from '../database/sql.js';
+import { createTemporaryPath, deleteAbandonedFiles } from './temporary-files.js';
 
 const backend = setUpBackend({ environment: { LOG_LEVEL: 'silent' } });
 const photo = await createTestPhoto({ noiseSigma: 20 });
@@ -148,5 +149,20 @@ describe('POST /reports', () => {
     expect((await uploadReport(fields)).status).toBe(201);
     await once(stalledRequest.destroy(), 'error');
     expect(await listReports()).toMatchObject([{ id: fields.id, photos: [expect.any(String)] }]);
+  });
+});
+
+describe('deleteAbandonedFiles', () => {
+  it('deletes old uploads, and keeps recent ones and other files', async () => {
+    const [oldPath, recentPath] = [createTemporaryPath(), createTemporaryPath()];
+    const otherPath = path.join(temporaryDirectory, 'other');
+    for (const filePath of [oldPath, recentPath, otherPath]) await writeFile(filePath, '');
+    for (const filePath of [oldPath, otherPath]) await utimes(filePath, 0, 0);
+    await deleteAbandonedFiles();
+    expect((await readdir(temporaryDirectory)).sort()).toEqual([
+      path.basename(recentPath),
+      'other',
+    ]);
+    for (const filePath of [recentPath, otherPath]) await rm(filePath);
   });
 });

@@ -20,6 +20,7 @@ import {
   listResidentReports,
   unfollowReport,
 } from './resident-reports.js';
+import { scheduleFileCleanup } from './temporary-files.js';
 
 const nearbyQuerySchema = positionTextSchema.extend({ category: reportCategorySchema.optional() });
 
@@ -78,4 +79,5 @@ export function registerReportRoutes(app, context) {
   );
 
   registerPhotoRoute(app, context, config);
+  scheduleFileCleanup(app);
 }
