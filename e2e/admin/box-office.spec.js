@@ -18,6 +18,7 @@ test('a clerk finds an order by ticket code, refunds it and retries the refused 
   await admin.getButton('Továbbiak betöltése').click();
   await expect(rows).toHaveCount(50);
   await admin.fillFields({ 'Név, e-mail-cím vagy jegykód': tickets[1].code.toLowerCase() });
+  await admin.getButton('Kifizetve').click();
   await expect(rows).toHaveCount(1);
   expect(await admin.findAccessibilityViolations()).toEqual([]);
 
@@ -28,6 +29,10 @@ test('a clerk finds an order by ticket code, refunds it and retries the refused 
   await expect(admin.getButton('Újrapróbálás')).toBeVisible();
   await expect(page.getByText('Érvénytelen', { exact: true })).toHaveCount(2);
   expect(await admin.findAccessibilityViolations()).toEqual([]);
+
+  await page.getByRole('link', { name: 'Vissza', exact: true }).click();
+  await expect(rows).toHaveText([/Sikertelen visszatérítés/]);
+  await expect(admin.getButton('Kifizetve')).toHaveAttribute('aria-pressed', 'true');
 
   await page.getByRole('link', { name: 'Áttekintés' }).click();
   await expect(page.getByLabel('Napi befizetések és visszatérítések')).toBeVisible();

@@ -2,6 +2,7 @@ import MenuIcon from '@mui/icons-material/MenuRounded';
 import { Box, Drawer, IconButton, useMediaQuery } from '@mui/material';
 import { Suspense, useState } from 'react';
 import { SkipNavigationButton } from 'react-admin';
+import { useLocation } from 'react-router';
 import { LoadingState } from '../ui/QueryState.jsx';
 import { Wordmark } from '../ui/Wordmark.jsx';
 import { FeatureSlot } from './FeatureSlot.jsx';
@@ -27,6 +28,8 @@ function CompactHeader() {
 }
 
 export function Layout({ children }) {
+  // As a key, it replaces the previous page at once while the next one's code is downloading.
+  const { pathname } = useLocation();
   const isWide = useMediaQuery((theme) => theme.breakpoints.up('md'), { noSsr: true });
   return (
     <Box sx={{ display: { md: 'flex' } }}>
@@ -46,7 +49,9 @@ export function Layout({ children }) {
         id="main-content"
         sx={{ flex: 1, minWidth: 0, maxWidth: 1320, mx: 'auto', p: { xs: 2, md: 4 }, outline: 0 }}
       >
-        <Suspense fallback={<LoadingState />}>{children}</Suspense>
+        <Suspense key={pathname} fallback={<LoadingState />}>
+          {children}
+        </Suspense>
         <FeatureSlot name="notices" />
       </Box>
     </Box>
