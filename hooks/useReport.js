@@ -8,6 +8,8 @@ export function useReport(id) {
   const detail = useCachedResource(`/reports/${encodeURIComponent(id)}`, {
     schema: reportSchema,
     isPrivate: true,
+    // A photo request cannot refresh an expired access token, so this request has to.
+    isLive: true,
   });
   const listedReport = list.items.find((report) => report.id === id);
   if (!listedReport || detail.updatedAt >= list.updatedAt) return detail;
