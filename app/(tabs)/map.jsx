@@ -1,7 +1,6 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { PlaceFilters } from '../../components/place-finder/PlaceFilters';
 import { PlaceList } from '../../components/place-finder/PlaceList';
 import { PlaceMap } from '../../components/place-finder/PlaceMap';
@@ -66,22 +65,28 @@ export default function MapScreen() {
       onToggleView={() => setIsListShown(!isListShown)}
     />
   );
-  const viewProps = { resource, search, closures, location, now, onLocatePress: locateUser };
+  const viewProps = {
+    resource,
+    search,
+    closures,
+    location,
+    now,
+    filterBar,
+    onLocatePress: locateUser,
+  };
   return (
     <>
-      {isListShown && <PlaceList {...viewProps} filterBar={filterBar} />}
+      {isListShown && <PlaceList {...viewProps} />}
       {/* The map stays mounted behind the list, to keep its position. */}
-      <View style={{ flex: 1, display: isListShown ? 'none' : 'flex' }}>
-        <PlaceMap
-          {...viewProps}
-          filterBar={!isListShown && filterBar}
-          boundary={district?.boundary}
-          linkedPlace={linkedPlace}
-          selectedPlaceId={selectedPlaceId}
-          onSelect={setSelectedPlaceId}
-          onShowList={() => setIsListShown(true)}
-        />
-      </View>
+      <PlaceMap
+        {...viewProps}
+        isHidden={isListShown}
+        boundary={district?.boundary}
+        linkedPlace={linkedPlace}
+        selectedPlaceId={selectedPlaceId}
+        onSelect={setSelectedPlaceId}
+        onShowList={() => setIsListShown(true)}
+      />
     </>
   );
 }

@@ -1,10 +1,10 @@
+import { createStore } from '@kapualj/domain/create-store';
 import { MAP_PALETTES } from '@kapualj/domain/map-style';
 import { useEffect, useImperativeHandle, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { useMapData } from '../../hooks/useMapData';
-import { createStore } from '../../utils/create-store';
 import { Text } from '../ui/Text';
 import { MapAttribution } from './MapAttribution';
 import { MapScene } from './MapScene';

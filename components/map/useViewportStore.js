@@ -1,7 +1,7 @@
+import { createStore } from '@kapualj/domain/create-store';
 import { useEffect, useState } from 'react';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { createStore } from '../../utils/create-store';
 import { getWorldSize } from './rendering/camera';
 
 // In points; well within the margins for which images and markers are prepared.

@@ -6,6 +6,28 @@ import { ChipRow } from '../ui/ChipRow';
 import { IconButton } from '../ui/IconButton';
 import { PlaceSearchField } from './PlaceSearchField';
 
+function FilterChips({ selectedCategory, isOpenOnly, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <ChipRow>
+      {[null, ...PLACE_CATEGORIES].map((category) => (
+        <Chip
+          key={String(category)}
+          label={t(category ? `places.categoryFilters.${category}` : 'map.allCategories')}
+          isSelected={selectedCategory === category}
+          onPress={() => onChange({ category })}
+        />
+      ))}
+      <Chip
+        icon="time"
+        label={t('map.openNow')}
+        isSelected={isOpenOnly}
+        onPress={() => onChange({ isOpenOnly: !isOpenOnly })}
+      />
+    </ChipRow>
+  );
+}
+
 export function PlaceFilters({ filters, onChange, isListShown, onToggleView }) {
   const { t } = useTranslation();
   return (
@@ -18,22 +40,11 @@ export function PlaceFilters({ filters, onChange, isListShown, onToggleView }) {
           onPress={onToggleView}
         />
       </View>
-      <ChipRow>
-        {[null, ...PLACE_CATEGORIES].map((category) => (
-          <Chip
-            key={String(category)}
-            label={t(category ? `places.categoryFilters.${category}` : 'map.allCategories')}
-            isSelected={filters.category === category}
-            onPress={() => onChange({ category })}
-          />
-        ))}
-        <Chip
-          icon="time"
-          label={t('map.openNow')}
-          isSelected={filters.isOpenOnly}
-          onPress={() => onChange({ isOpenOnly: !filters.isOpenOnly })}
-        />
-      </ChipRow>
+      <FilterChips
+        selectedCategory={filters.category}
+        isOpenOnly={filters.isOpenOnly}
+        onChange={onChange}
+      />
     </>
   );
 }

@@ -3,7 +3,6 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { DistrictMap } from '../map/DistrictMap';
 import { SCREEN_GAP, SCREEN_PADDING, useBottomInset } from '../ui/layout';
 import { toClosureLine, toClosureMarker, toPlaceMarker } from './map-features';
@@ -12,10 +11,10 @@ import { SearchSummary } from './SearchSummary';
 import { SelectedPlaceCard } from './SelectedPlaceCard';
 import { SharedAddressSheet } from './SharedAddressSheet';
 import { STREET_ZOOM, usePlaceMapCamera } from './usePlaceMapCamera';
+import { useShownSearch } from './useShownSearch';
 
-// Clustering and moving the camera wait for a pause in typing.
-const TYPING_PAUSE_MS = 250;
 const FILTER_BAR_HEIGHT = 116;
+const ESTIMATED_CARD_HEIGHT = 138;
 const OVERLAY_STYLE = {
   position: 'absolute',
   left: 0,
@@ -25,22 +24,26 @@ const OVERLAY_STYLE = {
   paddingHorizontal: SCREEN_PADDING,
 };
 
-export function PlaceMap({ resource, search, closures, location, now, filterBar, ...props }) {
+export function PlaceMap({
+  resource,
+  search,
+  closures,
+  location,
+  now,
+  filterBar,
+  isHidden,
+  ...props
+}) {
   const { boundary, linkedPlace, selectedPlaceId, onSelect, onShowList, onLocatePress } = props;
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const bottom = useBottomInset();
-  const [cardHeight, setCardHeight] = useState(0);
+  const [cardHeight, setCardHeight] = useState(ESTIMATED_CARD_HEIGHT);
   const [address, setAddress] = useState(null);
   const [sharedAddressIds, setSharedAddressIds] = useState([]);
 
   const query = search.filters.query.trim();
-  const currentSearch = useMemo(
-    () => ({ query, results: search.results }),
-    [query, search.results],
-  );
-  const pausedSearch = useDebouncedValue(currentSearch, TYPING_PAUSE_MS);
-  const shownSearch = query ? pausedSearch : currentSearch;
+  const shownSearch = useShownSearch({ query, results: search.results, isHidden });
   const { results } = shownSearch;
   const lines = useMemo(() => closures.map(toClosureLine), [closures]);
   const markers = useMemo(
@@ -67,7 +70,11 @@ export function PlaceMap({ resource, search, closures, location, now, filterBar,
   }
 
   return (
-    <View role="main" className="flex-1 bg-background">
+    <View
+      role="main"
+      className="flex-1 bg-background"
+      style={{ display: isHidden ? 'none' : 'flex' }}
+    >
       <View pointerEvents="box-none" style={{ ...OVERLAY_STYLE, top, paddingTop: 14 }}>
         <View
           accessible
@@ -76,8 +83,8 @@ export function PlaceMap({ resource, search, closures, location, now, filterBar,
           aria-label={t('map.eyebrow')}
           className="absolute h-px w-px"
         />
-        {filterBar}
-        {query !== '' && (
+        {!isHidden && filterBar}
+        {!isHidden && query !== '' && (
           <SearchSummary
             query={query}
             resultCount={search.results.length}
@@ -85,7 +92,7 @@ export function PlaceMap({ resource, search, closures, location, now, filterBar,
             onAddressPress={showAddress}
           />
         )}
-        <PlacesStatus resource={resource} />
+        {!isHidden && <PlacesStatus resource={resource} />}
       </View>
       <DistrictMap
         ref={mapRef}

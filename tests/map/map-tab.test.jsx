@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openSettings } from 'expo-linking';
 import { mockLocation, requestForegroundPermissionsAsync } from 'expo-location';
+import { Linking } from 'react-native';
 import { consoleProblems, openApp, pressButton, setAppState, setUpBackend } from '../support/app';
 import { createSampleMapTiles, layOutMap } from '../support/map';
 
@@ -56,7 +56,7 @@ test('leads to the system settings when the permission is permanently denied', a
   await layOutMap();
   await pressButton('Saját helyzetem');
   await pressButton('Beállítások megnyitása');
-  await waitFor(() => expect(openSettings).toHaveBeenCalled());
+  await waitFor(() => expect(Linking.openSettings).toHaveBeenCalled());
   expect(requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 

@@ -9,6 +9,7 @@ const MAX_ZOOM_OUT_STRETCH = 0.4;
 const ZOOM_SETTLE_MS = 90;
 // Rendering yields to the rest of the JavaScript thread after this long.
 const RENDER_SLICE_MS = 40;
+const MAX_UNPUBLISHED_SLICE_COUNT = 5;
 const PICTURE_BOUNDS = { x: -20_000, y: -20_000, width: 40_000, height: 40_000 };
 
 /**
@@ -21,6 +22,8 @@ export function createBaseRenderer({ paintRegion, pixelRatio, onPicture, onCompl
   let lines = [];
   let zoom = null;
   let isPictureStale = false;
+  let hasViewChanged = false;
+  let unpublishedSliceCount = 0;
   let renderTimer = null;
   let settleTimer = null;
 
@@ -34,6 +37,7 @@ export function createBaseRenderer({ paintRegion, pixelRatio, onPicture, onCompl
       drawLines(canvas, lines, { ...origin, worldSize, pixelRatio });
     });
     isPictureStale = false;
+    unpublishedSliceCount = 0;
     onPicture({ ...origin, picture });
   }
 
@@ -48,12 +52,20 @@ export function createBaseRenderer({ paintRegion, pixelRatio, onPicture, onCompl
       if (isViewComplete() || performance.now() > deadline) break;
     }
     layer.evictImages(zoom, viewport, isViewComplete());
-    publishPicture();
-    if (isViewComplete()) onComplete();
-    if (regions.length > 0) scheduleRender();
+    isPictureStale = true;
+    // Showing every slice would cost a frame each and make the map appear in pieces.
+    unpublishedSliceCount += 1;
+    const isDue = isViewComplete() && (hasViewChanged || regions.length === 0);
+    if (isDue || unpublishedSliceCount >= MAX_UNPUBLISHED_SLICE_COUNT) publishPicture();
+    if (isDue) {
+      hasViewChanged = false;
+      onComplete();
+    }
+    if (regions.length > 0) renderTimer ??= setTimeout(renderSlice);
   }
 
   function scheduleRender() {
+    hasViewChanged = true;
     if (viewport) renderTimer ??= setTimeout(renderSlice);
   }
 

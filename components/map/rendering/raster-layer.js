@@ -1,9 +1,8 @@
 import { FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia';
-import { getWorldSize } from './camera';
+import { createFirstRegion, getViewDistance, listGridRegions } from './image-grid';
 
 // In device pixels. Images are rendered within the first margin around the view and kept within
 // the second, which bounds the memory by the size of the screen.
-const IMAGE_SIZE = 512;
 const PREFETCH_MARGIN = 256;
 const RETENTION_MARGIN = 512;
 // While a new zoom is rendered, the images of this many earlier ones stand in for it.
@@ -19,15 +18,6 @@ export function createRasterLayer({ paintRegion, pixelRatio }) {
   const imagesByKey = new Map();
   let surface = null;
 
-  /** How far the image at `left` and `top` is outside the view; negative when it is visible. */
-  function getViewDistance({ zoom, left, top }, { camera, view }) {
-    const worldSize = getWorldSize(zoom) * pixelRatio;
-    const scale = pixelRatio * 2 ** (zoom - camera.zoom);
-    const getGap = (start, center, length) =>
-      Math.abs(start + IMAGE_SIZE / 2 - center * worldSize) - (IMAGE_SIZE + length * scale) / 2;
-    return Math.max(getGap(left, camera.x, view.width), getGap(top, camera.y, view.height));
-  }
-
   function removeImages(shouldRemove) {
     for (const [key, entry] of imagesByKey) {
       if (!shouldRemove(entry)) continue;
@@ -40,36 +30,29 @@ export function createRasterLayer({ paintRegion, pixelRatio }) {
   return {
     /** The regions that `viewport` still needs at `zoom`, from the middle outwards. */
     listMissingRegions(zoom, viewport) {
-      const { camera, view, isInteractive } = viewport;
-      const listStarts = (center, length) => {
-        const reach = Math.ceil((length * pixelRatio + PREFETCH_MARGIN) / IMAGE_SIZE);
-        const middle = Math.floor((center * getWorldSize(zoom) * pixelRatio) / IMAGE_SIZE);
-        return Array.from(
-          { length: 2 * reach + 1 },
-          (_, index) => (middle - reach + index) * IMAGE_SIZE,
-        );
-      };
-      const tops = listStarts(camera.y, view.height);
-      return listStarts(camera.x, view.width)
-        .flatMap((left) =>
-          tops.map((top) => ({
-            zoom,
-            left,
-            top,
-            distance: getViewDistance({ zoom, left, top }, viewport),
-          })),
-        )
-        .filter(
-          (region) =>
-            region.distance < (isInteractive ? PREFETCH_MARGIN : 0) &&
-            !imagesByKey.has(getRegionKey(region)),
-        )
+      const getDistance = (region) => getViewDistance(region, viewport, pixelRatio);
+      const visibleRegion = [...imagesByKey.values()].find(
+        (entry) => entry.zoom === zoom && getDistance(entry) < 0,
+      );
+      if (!visibleRegion) removeImages((entry) => entry.zoom === zoom);
+      const gridRegion = visibleRegion ?? createFirstRegion(zoom, viewport, pixelRatio);
+      return listGridRegions(
+        gridRegion,
+        viewport,
+        pixelRatio,
+        viewport.isInteractive ? PREFETCH_MARGIN : 0,
+      )
+        .filter((region) => !imagesByKey.has(getRegionKey(region)))
+        .map((region) => ({ ...region, distance: getDistance(region) }))
         .sort((first, second) => first.distance - second.distance);
     },
 
     renderRegion(region) {
-      surface ??= Skia.Surface.Make(IMAGE_SIZE, IMAGE_SIZE);
-      paintRegion(surface.getCanvas(), { ...region, pixelRatio, size: IMAGE_SIZE });
+      if (surface?.width() !== region.width || surface.height() !== region.height) {
+        surface?.dispose();
+        surface = Skia.Surface.Make(region.width, region.height);
+      }
+      paintRegion(surface.getCanvas(), { ...region, pixelRatio });
       imagesByKey.set(getRegionKey(region), { ...region, image: surface.makeImageSnapshot() });
     },
 
@@ -80,7 +63,8 @@ export function createRasterLayer({ paintRegion, pixelRatio }) {
       removeImages(
         (entry) =>
           !keptZooms.includes(entry.zoom) ||
-          getViewDistance(entry, viewport) > (entry.zoom === zoom ? RETENTION_MARGIN : 0),
+          getViewDistance(entry, viewport, pixelRatio) >
+            (entry.zoom === zoom ? RETENTION_MARGIN : 0),
       );
     },
 

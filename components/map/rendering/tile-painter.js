@@ -71,20 +71,20 @@ function drawLabels(canvas, style, { tile, area, zoom, unitsPerPoint }) {
 }
 
 /**
- * Returns `paintRegion(canvas, {zoom, pixelRatio, left, top, size})`, which draws a square of the
- * base map. `left`, `top` and `size` are in device pixels from the world's north-west corner.
+ * Returns `paintRegion(canvas, {zoom, pixelRatio, left, top, width, height})`, which draws a
+ * rectangle of the base map, given in device pixels from the world's north-west corner.
  */
 export function createTilePainter({ findTile, palette, typeface }) {
   const style = createStyle(palette, typeface);
 
-  function paintCell(canvas, { zoom, pixelRatio, left, top, size }, address, cellSize) {
+  function paintCell(canvas, { zoom, pixelRatio, left, top, width, height }, address, cellSize) {
     const tile = findTile(address);
     if (!tile) return;
     // Whole-pixel edges leave no seam between adjacent tiles.
-    const getEdge = (index, origin) =>
+    const getEdge = (index, origin, size) =>
       Math.max(0, Math.min(size, Math.round(index * cellSize - origin)));
-    const [x, right] = [address.x, address.x + 1].map((index) => getEdge(index, left));
-    const [y, bottom] = [address.y, address.y + 1].map((index) => getEdge(index, top));
+    const [x, right] = [address.x, address.x + 1].map((index) => getEdge(index, left, width));
+    const [y, bottom] = [address.y, address.y + 1].map((index) => getEdge(index, top, height));
     const tileSize = cellSize * 2 ** (address.z - tile.z);
     const scale = tileSize / TILE_EXTENT;
     const [offsetX, offsetY] = [tile.x * tileSize - left, tile.y * tileSize - top];
@@ -105,13 +105,13 @@ export function createTilePainter({ findTile, palette, typeface }) {
   }
 
   return function paintRegion(canvas, region) {
-    const { zoom, pixelRatio, left, top, size } = region;
+    const { zoom, pixelRatio, left, top, width, height } = region;
     const z = Math.min(MAX_TILE_ZOOM, Math.round(zoom));
     const cellSize = getWorldSize(zoom - z) * pixelRatio;
     // Where the tiles have no buildings, the ground takes on some of their tone.
     canvas.clear(Skia.Color(z === MAX_TILE_ZOOM ? palette.land : palette.overviewLand));
-    for (let x = Math.floor(left / cellSize); x * cellSize < left + size; x += 1) {
-      for (let y = Math.floor(top / cellSize); y * cellSize < top + size; y += 1) {
+    for (let x = Math.floor(left / cellSize); x * cellSize < left + width; x += 1) {
+      for (let y = Math.floor(top / cellSize); y * cellSize < top + height; y += 1) {
         paintCell(canvas, region, { z, x, y }, cellSize);
       }
     }
