@@ -72,7 +72,7 @@ export const listScreens = (records) => [
       { button: 'Név módosítása', text: 'Mentés' },
       { dialogButton: 'Bezárás' },
       { button: 'Kijelentkezés', text: 'Kijelentkezik?' },
-      { dialogButton: 'Kijelentkezés', text: 'Kijelentkezett.' },
+      { dialogButton: 'Kijelentkezés', text: 'Jegyvásárláshoz' },
     ],
   },
   { route: 'sign-in', text: 'Google' },

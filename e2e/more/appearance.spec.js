@@ -46,7 +46,7 @@ test('acceptance check 12: nothing animates with reduced motion', async ({ app, 
     window.setTimeout = (callback, delayMs, ...values) =>
       delayMs >= 1000 ? 0 : startTimer(callback, delayMs, ...values);
   });
-  await app.stallConnection();
+  await page.route(`${backend.url}/**`, () => {});
   await app.open();
   await expect(page.getByRole('progressbar', { name: 'Betöltés' }).first()).toBeVisible();
 
