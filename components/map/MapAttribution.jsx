@@ -14,7 +14,7 @@ export function MapAttribution({ bottomInset, backgroundColor, isLink }) {
       variant="small"
       weight="regular"
       tone="muted"
-      maxScale={1.2}
+      maxScale={1.1}
       className="mb-1.5 overflow-hidden rounded-md px-1.5"
       style={[{ backgroundColor }, !isLink && position]}
     >
@@ -25,7 +25,7 @@ export function MapAttribution({ bottomInset, backgroundColor, isLink }) {
   return (
     <Touchable
       role="link"
-      className="min-h-11 max-w-[72%] justify-end"
+      className="min-h-11 max-w-[75%] justify-end"
       style={position}
       onPress={() => openLink(ATTRIBUTION_URL)}
     >

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { IconButton } from '../ui/IconButton';
 import { SCREEN_PADDING } from '../ui/layout';
 
-// Below this height a column of buttons would cover the map's whole side.
+// Below this height a column of buttons would cover the map's side, so they form a row on top.
 const MIN_COLUMN_HEIGHT = 240;
 const DIRECTIONS = [
   { name: 'west', icon: 'arrow-back', step: [-1, 0] },
@@ -14,17 +14,19 @@ const DIRECTIONS = [
 ];
 
 /** A button for each gesture. The direction buttons open on demand, to keep the map clear. */
-export function MapControls({ bottomInset, availableHeight, onZoom, onPan, onLocatePress }) {
+export function MapControls({ insets, height, onZoom, onPan, onLocatePress }) {
   const { t } = useTranslation();
   const [areDirectionsOpen, setAreDirectionsOpen] = useState(false);
-  const isColumn = availableHeight >= MIN_COLUMN_HEIGHT;
+  const isColumn = height - insets.top - insets.bottom >= MIN_COLUMN_HEIGHT;
   return (
     <View
       pointerEvents="box-none"
-      className={`absolute gap-1.5 ${isColumn ? 'flex-row-reverse items-start' : 'flex-col-reverse items-end'}`}
+      className={`absolute gap-1.5 ${isColumn ? 'flex-row-reverse items-start' : 'items-end'}`}
       style={{
-        right: bottomInset > 0 ? SCREEN_PADDING : 10,
-        bottom: bottomInset + (isColumn ? 10 : 44),
+        right: insets.bottom > 0 ? SCREEN_PADDING : 10,
+        ...(isColumn
+          ? { bottom: insets.bottom + 10 }
+          : { top: insets.top + (insets.top > 0 ? 22 : 10) }),
       }}
     >
       <View className={`gap-1.5 ${isColumn ? '' : 'flex-row'}`}>

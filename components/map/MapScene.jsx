@@ -114,8 +114,8 @@ export function MapScene({ resources, view, insets, requestStore, isInteractive,
     <>
       <GestureDetector gesture={gesture}>{surface}</GestureDetector>
       <MapControls
-        bottomInset={insets.bottom}
-        availableHeight={view.height - insets.top - insets.bottom}
+        insets={insets}
+        height={view.height}
         onZoom={changeZoom}
         onPan={panMap}
         onLocatePress={props.onLocatePress}
