@@ -8,8 +8,9 @@ export function resolveSystemLink(link) {
   const url = parseUrl(link);
   // The sign-in session reads its own return link.
   if (!url || link.includes('app/sign-in-return')) return null;
-  // Otherwise anyone could show their own page inside the district's app.
-  if (url.searchParams.has('url')) return null;
   const [, page, id] = url.pathname.match(PUBLIC_PAGE_PATTERN) ?? [];
-  return page ? `/${ROUTES_BY_PUBLIC_PAGE[page]}/${id}` : link;
+  if (page) return `/${ROUTES_BY_PUBLIC_PAGE[page]}/${id}`;
+  // A parameter would let anyone show their own page or text inside the district's app. The router
+  // decodes a query twice, so checking the parameters' names is not enough.
+  return link.includes('?') ? null : link;
 }

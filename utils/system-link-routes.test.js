@@ -23,6 +23,9 @@ it.each([
   'kapualj://app/sign-in-return#error=access_denied',
   'kapualj://browser?url=https://example.com',
   'kapualj:///browser?%75rl=https://example.com',
+  'kapualj://browser?from=1%26url%3Dhttps://example.com',
+  'kapualj://browser?%2575rl=https://example.com',
+  'kapualj://transport/stop?id=1&name=Text',
   'not a link',
   '',
 ])('does not navigate for %j', (link) => {
