@@ -3,21 +3,18 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { getNewsStyle } from '../../components/news/news-styles';
 import { NewsArticle } from '../../components/news/NewsArticle';
-import { IconButton } from '../../components/ui/IconButton';
 import { RemoteImage } from '../../components/ui/RemoteImage';
 import { ResourceView } from '../../components/ui/ResourceView';
 import { Screen } from '../../components/ui/Screen';
-import { useServices } from '../../context/ServicesContext';
+import { ShareButton } from '../../components/ui/ShareButton';
 import { useCachedResource } from '../../hooks/useCachedResource';
 
 export default function NewsDetailScreen() {
   const { t } = useTranslation();
-  const { apiUrl, sharing } = useServices();
   const id = encodeURIComponent(useLocalSearchParams().id);
   const resource = useCachedResource(`/news/${id}`, { schema: newsItemSchema });
   const item = resource.data;
   const { icon, gradient } = getNewsStyle(item?.type);
-  const shareItem = () => sharing.shareLink({ title: item?.title, url: `${apiUrl}/hirek/${id}` });
 
   return (
     <Screen
@@ -34,9 +31,7 @@ export default function NewsDetailScreen() {
           />
         )
       }
-      actions={
-        item && <IconButton icon="share-outline" label={t('common.share')} onPress={shareItem} />
-      }
+      actions={item && <ShareButton title={item.title} path={`/hirek/${id}`} />}
     >
       <ResourceView resource={resource}>{(data) => <NewsArticle item={data} />}</ResourceView>
     </Screen>

@@ -8,8 +8,8 @@ import { SCREEN_PADDING } from './layout';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
-/** iOS presents one modal at a time: open a dialog or a picker from `onHidden`, not before. */
-export function BottomSheet({ title, isVisible, onClose, onHidden, children }) {
+/** iOS presents one modal at a time, so `children` must not open a dialog or a picker. */
+export function BottomSheet({ title, isVisible, onClose, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const titleRef = useRef(null);
@@ -19,7 +19,6 @@ export function BottomSheet({ title, isVisible, onClose, onHidden, children }) {
       isVisible={isVisible}
       onClose={onClose}
       onModalShow={() => focusElement(titleRef.current)}
-      onModalHide={() => onHidden?.()}
       style={{ justifyContent: 'flex-end' }}
     >
       <View className="shrink rounded-t-[28px] border border-border bg-background">

@@ -19,7 +19,6 @@ export function ListScreen({
   feature,
   items = resource?.items ?? resource?.data?.items ?? [],
   renderItem,
-  getItemKey = getItemId,
   estimatedItemSize = 112,
   empty,
   listFooter,
@@ -37,7 +36,7 @@ export function ListScreen({
       style={{ flex: 1 }}
       data={items}
       extraData={renderItem}
-      keyExtractor={getItemKey}
+      keyExtractor={getItemId}
       recycleItems={false}
       maintainVisibleContentPosition={false}
       estimatedItemSize={estimatedItemSize + SCREEN_GAP}

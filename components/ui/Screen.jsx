@@ -1,11 +1,11 @@
 import { useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useScrollToTopOnTabPress } from '../../hooks/useScrollToTopOnTabPress';
 import { SCREEN_GAP } from './layout';
 import { ScreenFrame } from './ScreenFrame';
 
 /**
- * A screen whose `children` are spaced, and scroll unless `isScrollable` is false.
+ * A scrolling screen whose `children` are spaced.
  *
  * - `eyebrow`, `title`, `actions` and `onBack` make the header. Outside the tabs it has a back button.
  * - `toolbar`, such as a search field, stays with the header.
@@ -13,22 +13,18 @@ import { ScreenFrame } from './ScreenFrame';
  * - `footer` stays above the keyboard and the home indicator.
  * - `resource` adds pull to refresh.
  */
-export function Screen({ isScrollable = true, scrollRef, children, ...frameProps }) {
+export function Screen({ scrollRef, children, ...frameProps }) {
   const ownRef = useRef(null);
   const ref = scrollRef ?? ownRef;
   useScrollToTopOnTabPress((options) => ref.current?.scrollTo({ y: 0, ...options }));
 
   function renderBody({ header, scrollProps }) {
     const contentStyle = { ...scrollProps.contentContainerStyle, gap: SCREEN_GAP };
-    const Body = isScrollable ? ScrollView : View;
-    const bodyProps = isScrollable
-      ? { ...scrollProps, ref, tabIndex: 0, contentContainerStyle: contentStyle }
-      : { style: { ...contentStyle, flex: 1 } };
     return (
-      <Body {...bodyProps}>
+      <ScrollView {...scrollProps} ref={ref} tabIndex={0} contentContainerStyle={contentStyle}>
         {header}
         {children}
-      </Body>
+      </ScrollView>
     );
   }
 
