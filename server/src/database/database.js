@@ -6,6 +6,8 @@ import { StartupError } from '../settings.js';
 // Below the app's 20 s timeout, so that an overloaded server answers 503 while the app still waits.
 const CONNECTION_TIMEOUT_MS = 15_000;
 const STREAM_BATCH_SIZE = 1000;
+// A stream holds its connection for as long as its download lasts, so streams have their own pool.
+const STREAM_POOL_SIZE = 2;
 
 const { builtins, getTypeParser } = pg.types;
 const parseTimestamp = getTypeParser(builtins.TIMESTAMPTZ);
@@ -118,12 +120,13 @@ export async function connectDatabase({ databaseUrl, databasePoolSize }, logger)
   await pool.query('SELECT 1').catch((error) => {
     throw createConnectionError(databaseUrl, error);
   });
+  const streamPool = createPool(databaseUrl, STREAM_POOL_SIZE, logger);
   return {
     ...createQueryMethods(pool),
     pool,
     runInTransaction: (callback) => runTransaction(pool, callback),
     /** An async iterable over a server-side cursor. */
-    streamRows: (query) => streamRows(pool, query),
-    close: () => pool.end(),
+    streamRows: (query) => streamRows(streamPool, query),
+    close: () => Promise.all([pool.end(), streamPool.end()]),
   };
 }

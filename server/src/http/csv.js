@@ -2,6 +2,8 @@ import { PassThrough, pipeline } from 'node:stream';
 import { stringify } from 'csv-stringify';
 
 const CHUNK_BYTES = 64 * 1024;
+// A paused download would otherwise hold its database connection and snapshot indefinitely.
+const IDLE_TIMEOUT_MS = 60_000;
 
 /** Compressing and sending each row as a chunk of its own would take most of an export's time. */
 async function* joinChunks(source) {
@@ -38,6 +40,7 @@ export function sendCsv(reply, { fileName, header, rows }) {
   const stream = pipeline(rows, stringifier, joinChunks, new PassThrough(), (error) => {
     if (error) reply.log.warn({ err: error }, 'CSV export interrupted');
   });
+  reply.raw.setTimeout(IDLE_TIMEOUT_MS, () => reply.raw.destroy());
   return reply
     .type('text/csv; charset=utf-8')
     .header('content-disposition', `attachment; filename="${fileName}"`)

@@ -1,8 +1,8 @@
 import { createPool } from '../database/database.js';
 import { isTransientError } from '../database/transient-errors.js';
 
-// One LISTEN connection per worker pool; the rest fetch and complete jobs.
-const QUEUE_CONNECTION_COUNT = 6;
+// graphile-worker expects at least the concurrency of the largest worker pool.
+const QUEUE_CONNECTION_COUNT = 8;
 // graphile-worker repeats a statement after this SQLSTATE, for several minutes.
 const SERIALIZATION_FAILURE = '40001';
 
