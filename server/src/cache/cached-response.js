@@ -15,11 +15,26 @@ const createVariant = (status, headers, body) => ({
   body,
 });
 
-/** Prepares every form in which `payload` is sent: plain, compressed and not modified. */
+const encodingsByBody = new WeakMap();
+
+async function encodeBody(body) {
+  if (!encodingsByBody.has(body)) {
+    encodingsByBody.set(body, {
+      compressedBody: Buffer.from(await compressWithGzip(body)),
+      entityTag: `"${createHash('sha1').update(body).digest('base64url')}"`,
+    });
+  }
+  return encodingsByBody.get(body);
+}
+
+/**
+ * Prepares every form in which `payload` is sent: plain, compressed and not modified. A Buffer is
+ * one that its route retains, so it is compressed once and does not count towards the cache's size.
+ */
 export async function createCachedResponse({ payload, headers, expiresAtMs }) {
-  const body = Buffer.from(payload);
-  const compressedBody = Buffer.from(await compressWithGzip(body));
-  const entityTag = `"${createHash('sha1').update(body).digest('base64url')}"`;
+  const isRetained = Buffer.isBuffer(payload);
+  const body = isRetained ? payload : Buffer.from(payload);
+  const { compressedBody, entityTag } = await encodeBody(body);
   const commonHeaders = {
     ...headers,
     etag: `W/${entityTag}`,
@@ -30,7 +45,7 @@ export async function createCachedResponse({ payload, headers, expiresAtMs }) {
   return {
     entityTag,
     expiresAtMs,
-    byteCount: body.length + compressedBody.length + ENTRY_OVERHEAD_BYTES,
+    byteCount: (isRetained ? 0 : body.length + compressedBody.length) + ENTRY_OVERHEAD_BYTES,
     notModified: createVariant(304, commonHeaders),
     plain: createVariant(200, { ...commonHeaders, 'content-length': body.length }, body),
     compressed: createVariant(

@@ -1,26 +1,28 @@
 import { createCachedResponse, selectVariant } from './cached-response.js';
 
 // Bounds staleness when a process dies between a commit and its invalidation message.
-const DEFAULT_TTL_SECONDS = 30;
+const TTL_MS = 30_000;
 
 /**
- * An onRoute hook that serves a route with `config.cache = {tags, ttlSeconds}` through the response
- * cache. `tags` is an array or a function of the request. A handler whose result changes at a known
- * time sets `reply.cacheExpiresAt` to that instant.
+ * An onRoute hook that serves a route with `config.cache = {tags}` through the response cache.
+ * `tags` is an array or a function of the request. A handler whose result changes at a known time
+ * sets `reply.cacheExpiresAt` to that instant.
  */
 export function enableRouteCache({ responseCache, clock }, route) {
   if (!route.config?.cache) return;
   if (route.config.access !== 'public') {
     throw new Error(`${route.url} has config.cache, which requires config.access "public"`);
   }
-  const { tags, ttlSeconds = DEFAULT_TTL_SECONDS } = route.config.cache;
-  const { handler } = route;
+  const { tags } = route.config.cache;
+  const { handler, schema, url } = route;
+  const hasParameters = Boolean(schema?.params ?? schema?.querystring);
 
   async function createResponse(request, reply) {
-    const ttlEndMs = clock.now().getTime() + ttlSeconds * 1000;
+    const ttlEndMs = clock.now().getTime() + TTL_MS;
     const result = await handler(request, reply);
+    const isSerialized = typeof result === 'string' || Buffer.isBuffer(result);
     return createCachedResponse({
-      payload: typeof result === 'string' ? result : reply.serialize(result),
+      payload: isSerialized ? result : reply.serialize(result),
       headers: { 'content-type': 'application/json; charset=utf-8', ...reply.getHeaders() },
       expiresAtMs: Math.min(ttlEndMs, new Date(reply.cacheExpiresAt ?? ttlEndMs).getTime()),
     });
@@ -28,11 +30,13 @@ export function enableRouteCache({ responseCache, clock }, route) {
 
   route.compress = false;
   route.handler = async (request, reply) => {
-    const response = await responseCache.load(
-      request.url,
-      typeof tags === 'function' ? tags(request) : tags,
-      () => createResponse(request, reply),
-    );
+    // Otherwise each unknown query string would load and store a copy of the same response.
+    const key = hasParameters ? request.url : url;
+    const response =
+      responseCache.get(key) ??
+      (await responseCache.load(key, typeof tags === 'function' ? tags(request) : tags, () =>
+        createResponse(request, reply),
+      ));
     const { status, headers, body } = selectVariant(response, request.headers);
     return reply.code(status).headers(headers).send(body);
   };

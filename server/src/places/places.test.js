@@ -43,6 +43,19 @@ describe('GET /places', () => {
     expect((await editor.delete(`/staff/places/${body.id}`)).status).toBe(204);
     expect(await findPublicPlace(body.id)).toBeUndefined();
   });
+
+  it('serialises an unchanged list once, whatever the query string and other writes', async () => {
+    const { responseCache } = backend.context;
+    async function loadCachedBody(path) {
+      await backend.guest.get(path);
+      return responseCache.get('/places').compressed.body;
+    }
+    await postPlace();
+    const firstBody = await loadCachedBody('/places');
+    await editor.post('/staff/topics', { name: 'Sport' });
+    expect(await loadCachedBody('/places?unknown=1')).toBe(firstBody);
+    expect(responseCache.get('/places?unknown=1')).toBeUndefined();
+  });
 });
 
 describe('/staff/places', () => {
