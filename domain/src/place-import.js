@@ -36,7 +36,7 @@ export const CATEGORY_NAMES = {
 };
 
 /** Everything that a column can be mapped to. */
-export const IMPORT_FIELDS = [
+const IMPORT_FIELDS = [
   ...Object.keys(TEMPLATE_TITLES),
   'postcode',
   'settlement',
@@ -50,12 +50,21 @@ export const MAX_IMPORT_COLUMNS = 200;
 
 const ENCODINGS = ['utf-8', 'windows-1250', 'iso-8859-2', 'utf-16le'];
 
+/** The standard name for a label such as `CP1250` or `utf8`. */
+function getEncodingName(label) {
+  try {
+    return new TextDecoder(label).encoding;
+  } catch {
+    return label;
+  }
+}
+
 const hasDistinctFields = (fields) =>
   fields.every((field, index) => !field || fields.indexOf(field) === index);
 
 export const importOptionsSchema = z.object({
   dryRun: z.stringbool().default(false),
-  encoding: z.string().toLowerCase().pipe(z.enum(ENCODINGS)).default('utf-8'),
+  encoding: z.string().overwrite(getEncodingName).pipe(z.enum(ENCODINGS)).default('utf-8'),
   defaultCategory: placeCategorySchema.optional(),
   // Staff's statement that an address with no postcode or settlement is in the district.
   assumeDistrict: z.stringbool().default(false),

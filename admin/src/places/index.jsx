@@ -28,6 +28,7 @@ export const placesFeature = {
     invalid_json: 'A JSON-fájl hibás vagy csonka. Töltse le újra.',
     not_overpass_json: 'Ez nem Overpass JSON. Az Overpass Turbóból nyers OSM-adatként exportáljon.',
     too_many_rows: `Egy fájlban legfeljebb ${formatNumber(MAX_IMPORT_ROWS)} sor lehet. Bontsa több részre.`,
+    line_too_long: 'A fájl egyik sora túl hosszú. Másolja a táblázatot egy új, üres munkafüzetbe.',
     workbook_too_large: 'A munkafüzet túl nagy. Másolja a táblázatot egy új, üres munkafüzetbe.',
     file_too_complex: 'A fájl feldolgozása túl sokáig tartana. Bontsa több részre.',
   },

@@ -4,6 +4,14 @@ import { assertStorableText } from './text-guard.js';
 const MAX_FIELD_COUNT = 20;
 const MAX_FIELD_BYTES = 64 * 1024;
 
+/** The `config.multipart` of a route that takes one file and no other field. */
+export const createSingleFileForm = (maxFileBytes) => ({
+  fileField: 'file',
+  maxFileCount: 1,
+  maxFileBytes,
+  isFileRequired: true,
+});
+
 async function readParts(request, options) {
   const { fileField, maxFileCount, maxFileBytes, readFile = (part) => part.toBuffer() } = options;
   const fields = {};
@@ -28,11 +36,12 @@ async function readParts(request, options) {
 }
 
 /**
- * Reads a multipart body into `{fields, files: [{fileName, content}]}`. `fields` is parsed by
- * `options.fieldsSchema`, if given. `content` is a Buffer, or the result of `options.readFile(part)`.
+ * Reads a multipart body into `{fields, files: [{fileName, content}]}`. `options` is the route's
+ * `config.multipart`: `{fileField, maxFileCount, maxFileBytes, isFileRequired?, fieldsSchema?}`.
+ * `content` is a Buffer, or the result of `options.readFile(part)`.
  */
 export async function readMultipartForm(request, options) {
-  const { fileField, maxFileBytes, fieldsSchema } = options;
+  const { fileField, maxFileBytes, isFileRequired, fieldsSchema } = options;
   if (!request.isMultipart()) {
     throw new ApiError(415, 'malformed_request', 'Content-Type must be multipart/form-data');
   }
@@ -46,6 +55,7 @@ export async function readMultipartForm(request, options) {
     }
     throw new ApiError(400, 'malformed_request', `Invalid multipart body: ${error.message}`);
   });
+  if (isFileRequired && files.length === 0) throw createFieldError(fileField, 'required');
   if (!fieldsSchema) return { fields: {}, files };
   const { data, error } = fieldsSchema.safeParse(fields);
   if (error) {

@@ -15,13 +15,24 @@ const PROBLEM_RESPONSE = {
   content: { 'application/problem+json': { schema: z.toJSONSchema(problemSchema) } },
 };
 
+function describeMultipartBody(form) {
+  const { fileField, maxFileCount, maxFileBytes, isFileRequired, fieldsSchema = z.object() } = form;
+  const fileSchema = z.file().max(maxFileBytes);
+  const filesSchema = maxFileCount > 1 ? z.array(fileSchema).max(maxFileCount) : fileSchema;
+  const bodySchema = fieldsSchema.extend({
+    [fileField]: isFileRequired ? filesSchema : filesSchema.optional(),
+  });
+  return { consumes: ['multipart/form-data'], body: z.toJSONSchema(bodySchema, { io: 'input' }) };
+}
+
 function describeRoute(definition) {
   const { url, schema = {} } = jsonSchemaTransform(definition);
-  const { access, roles } = definition.route.config ?? {};
+  const { access, roles, multipart } = definition.route.config ?? {};
   return {
     url,
     schema: {
       ...schema,
+      ...(multipart && describeMultipartBody(multipart)),
       tags: [url.split('/')[1]],
       security: roles ? [{ staffSession: roles }] : SECURITY_BY_ACCESS[access],
       response: { ...schema.response, default: PROBLEM_RESPONSE },

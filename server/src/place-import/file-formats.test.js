@@ -68,6 +68,8 @@ describe('CSV', () => {
     ['title rows', `sep=;\nIntézmények neve, címe, telefonszáma\n;;;;;;;\n\n${CLEAN_CSV}`],
     ['a repeated header and a total', joinCsv([...TABLE, TEMPLATE_HEADER, ['Összesen:', 2]])],
     ['empty rows', joinCsv(TABLE, ';', '\n;;;\n  \n\n')],
+    ['quoted empty rows', joinCsv(TABLE, ';', '\r"";""\r')],
+    ['300,000 ragged empty rows before the header', ';\n;;\n'.repeat(150_000) + CLEAN_CSV],
     ['other column order', joinCsv(TABLE.map((row) => [...row, 'más'].reverse()))],
     ['capitals', CLEAN_CSV.replace(/^.*|látnivaló|étel-ital/g, (text) => text.toUpperCase())],
     [
@@ -85,6 +87,7 @@ describe('CSV', () => {
     const { status, body } = await previewImport(content);
     expect([status, body.code]).toEqual([400, 'invalid_encoding']);
     await expectCleanResult(content, { encoding: 'windows-1250' });
+    await expectCleanResult(content, { encoding: 'CP1250' });
   });
 
   it('asks for the mapping of unknown headers and follows it', async () => {
@@ -183,6 +186,11 @@ describe('refused files', () => {
     const elements = Array(MAX_IMPORT_ROWS + 1).fill({});
     await expectRefusal(`Név;Cím\n${'a;b\n'.repeat(elements.length)}`, 413, 'too_many_rows');
     await expectRefusal(JSON.stringify({ elements }), 413, 'too_many_rows');
+  });
+
+  it('returns 413 for a CSV of separators, in one line or in millions', async () => {
+    await expectRefusal(';'.repeat(MAX_IMPORT_BYTES), 413, 'line_too_long');
+    await expectRefusal(';\n'.repeat(MAX_IMPORT_BYTES / 2), 413, 'too_many_rows');
   });
 
   it('returns 413 for a workbook that unpacks past the limit, whatever size it declares', async () => {

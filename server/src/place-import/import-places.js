@@ -1,4 +1,4 @@
-import pLimit from 'p-limit';
+import { limitFunction } from 'p-limit';
 import { Piscina } from 'piscina';
 import { getDistrictSettings } from '../config/district-settings.js';
 import { ApiError } from '../http/api-error.js';
@@ -11,37 +11,38 @@ const IDLE_TIMEOUT_MS = 60_000;
 const PLAN_TIMEOUT_SECONDS = 120;
 const MAX_HEAP_MEGABYTES = 768;
 
-// Waiting imports must not each hold a database connection.
-const runExclusively = pLimit(1);
-
 // Parsing a large file takes seconds, which would stall every other request on the main thread.
 const threadPool = new Piscina({
   filename: new URL('./import-worker.js', import.meta.url).href,
-  name: 'planFileImport',
   minThreads: 0,
   maxThreads: 1,
   idleTimeout: IDLE_TIMEOUT_MS,
   resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MEGABYTES },
 });
 
-async function planInThread(task) {
+async function runInThread(name, task) {
   const signal = AbortSignal.timeout(PLAN_TIMEOUT_SECONDS * 1000);
-  const plan = await threadPool.run(task, { signal }).catch((error) => {
+  const output = await threadPool.run(task, { name, signal }).catch((error) => {
     if (!signal.aborted && error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
     const limit = `${PLAN_TIMEOUT_SECONDS} s and ${MAX_HEAP_MEGABYTES} MB for processing`;
     throw createLimitError('file_too_complex', limit);
   });
-  if (plan.refusal) throw new ApiError(...plan.refusal);
-  return plan;
+  if (output.refusal) throw new ApiError(...output.refusal);
+  return output;
 }
 
-/** Imports `file` (`{fileName, content}`) with parsed `importOptionsSchema` options, all or nothing. */
-export async function importPlaces(context, file, options) {
+async function runImport(context, file, options) {
+  const { sourceJson } = await runInThread('parseImportFile', { file, options });
   const { database, districtMap } = context;
   const { name, number } = await getDistrictSettings(context);
   const district = { name, number, boundary: districtMap.boundary, streets: districtMap.streets };
   const createPlan = async (client) =>
-    planInThread({ file, options, district, ...(await readStoredPlaces(client)) });
+    runInThread('planFileImport', {
+      sourceJson,
+      options,
+      district,
+      ...(await readStoredPlaces(client)),
+    });
 
   async function applyImport(transaction) {
     await lockPlaces(transaction);
@@ -50,8 +51,14 @@ export async function importPlaces(context, file, options) {
     return plan;
   }
 
-  const { result } = await runExclusively(() =>
-    options.dryRun ? createPlan(database) : database.runInTransaction(applyImport),
-  );
-  return result;
+  const plan = await (options.dryRun
+    ? createPlan(database)
+    : database.runInTransaction(applyImport));
+  return plan.result;
 }
+
+/**
+ * Imports `file` (`{fileName, content}`) with parsed `importOptionsSchema` options, all or nothing.
+ * Imports run one at a time, so that the waiting ones hold no database connection.
+ */
+export const importPlaces = limitFunction(runImport, { concurrency: 1 });

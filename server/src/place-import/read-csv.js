@@ -1,10 +1,33 @@
 import { CsvError, parse } from 'csv-parse/sync';
 import { createTableRow } from './cell-text.js';
-import { HEADER_SEARCH_ROW_COUNT, assertRowCount, createFileError } from './import-errors.js';
+import {
+  HEADER_SEARCH_ROW_COUNT,
+  assertRowCount,
+  createFileError,
+  createLimitError,
+} from './import-errors.js';
 import { findHeader, selectBest } from './table-header.js';
 
 const DELIMITERS = [';', ',', '\t'];
 const SAMPLE_LENGTH = 16_384;
+// A spreadsheet can save all of its 1,048,576 rows, however few of them hold a value.
+const MAX_LINE_COUNT = 1_100_000;
+const MAX_LINE_LENGTH = 50_000;
+const BLANK_LINE = /^[\s;,]*$/;
+
+/** Strips the separators from lines without a value, which the parser is slow to discard. */
+function clearBlankLines(text) {
+  const lines = text.split(/\r\n?|\n/, MAX_LINE_COUNT + 1);
+  if (lines.length > MAX_LINE_COUNT)
+    throw createLimitError('too_many_rows', `${MAX_LINE_COUNT} lines`);
+  if (lines.some(({ length }) => length > MAX_LINE_LENGTH)) {
+    throw createLimitError('line_too_long', `${MAX_LINE_LENGTH} characters in a line`);
+  }
+  return lines
+    .map((line) => (BLANK_LINE.test(line.replaceAll('""', '')) ? '' : line))
+    .join('\n')
+    .trimEnd();
+}
 
 /** Refuses a file that is far too long by counting its lines, which is quicker than parsing them. */
 function assertLineCount(text) {
@@ -17,7 +40,7 @@ function assertLineCount(text) {
 
 function parseRows(text, options) {
   return parse(text, {
-    record_delimiter: ['\r\n', '\n', '\r'],
+    record_delimiter: '\n',
     relax_column_count: true,
     relax_quotes: true,
     skip_empty_lines: true,
@@ -29,7 +52,7 @@ function parseRows(text, options) {
 
 /** Counting characters would be misled by decimal commas, so the most plausible header decides. */
 function selectDelimiter(text) {
-  const sample = text.slice(0, SAMPLE_LENGTH);
+  const sample = text.trimStart().slice(0, SAMPLE_LENGTH);
   const candidates = DELIMITERS.map((delimiter) => ({
     delimiter,
     header: findHeader(parseRows(sample, { delimiter, skip_records_with_error: true })),
@@ -38,7 +61,8 @@ function selectDelimiter(text) {
 }
 
 /** The rows that are not empty, numbered as a spreadsheet shows them. */
-export function readCsvRows(text) {
+export function readCsvRows(fileText) {
+  const text = clearBlankLines(fileText);
   assertLineCount(text);
   try {
     return parseRows(text, { delimiter: selectDelimiter(text) });

@@ -5,28 +5,23 @@ import {
   importResultSchema,
 } from '@kapualj/domain/place-import';
 import { ALL_TAGS } from '../cache/response-cache.js';
-import { createFieldError } from '../http/api-error.js';
 import { sendCsv } from '../http/csv.js';
-import { readMultipartForm } from '../http/multipart.js';
+import { createSingleFileForm, readMultipartForm } from '../http/multipart.js';
 import { importPlaces } from './import-places.js';
 import { createXlsxTemplate } from './import-template.js';
 
 export function registerPlaceImportRoutes(app, context) {
+  const multipart = createSingleFileForm(MAX_IMPORT_BYTES);
   const config = { roles: ['editor'] };
 
   app.post(
     '/places/import',
     {
-      config: { ...config, invalidates: [] },
+      config: { ...config, invalidates: [], multipart },
       schema: { querystring: importOptionsSchema, response: { 200: importResultSchema } },
     },
     async (request) => {
-      const { files } = await readMultipartForm(request, {
-        fileField: 'file',
-        maxFileCount: 1,
-        maxFileBytes: MAX_IMPORT_BYTES,
-      });
-      if (files.length === 0) throw createFieldError('file', 'required');
+      const { files } = await readMultipartForm(request, multipart);
       const result = await importPlaces(context, files[0], request.query);
       // Events show their venue's name and address too.
       if (!request.query.dryRun) await context.responseCache.invalidate([ALL_TAGS]);

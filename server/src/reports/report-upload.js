@@ -19,7 +19,12 @@ export const positionTextSchema = z.object({
   lon: decimalTextSchema.pipe(longitudeSchema),
 });
 
-const fieldsSchema = reportInputSchema.extend({ ...positionTextSchema.shape, id: idSchema });
+export const REPORT_FORM = {
+  fieldsSchema: reportInputSchema.extend({ ...positionTextSchema.shape, id: idSchema }),
+  fileField: 'photos',
+  maxFileCount: MAX_PHOTO_COUNT,
+  maxFileBytes: MAX_IMAGE_BYTES,
+};
 
 /**
  * Reads the body of `POST /reports` and resolves to `handleUpload(fields, photoPaths)`. The photos
@@ -38,10 +43,7 @@ export async function readReportUpload(request, handleUpload) {
   }
   try {
     const { fields } = await readMultipartForm(request, {
-      fieldsSchema,
-      fileField: 'photos',
-      maxFileCount: MAX_PHOTO_COUNT,
-      maxFileBytes: MAX_IMAGE_BYTES,
+      ...REPORT_FORM,
       readFile: writeTemporaryFile,
     });
     return await handleUpload(fields, photoPaths);

@@ -11,7 +11,7 @@ import {
 } from '@kapualj/domain/reports';
 import { createReport } from './create-report.js';
 import { registerPhotoRoute } from './photo-routes.js';
-import { positionTextSchema, readReportUpload } from './report-upload.js';
+import { REPORT_FORM, positionTextSchema, readReportUpload } from './report-upload.js';
 import { reopenReport } from './report-workflow.js';
 import {
   followReport,
@@ -34,7 +34,10 @@ export function registerReportRoutes(app, context) {
 
   app.post(
     '/reports',
-    { config, schema: { response: { 200: reportSchema, 201: reportSchema } } },
+    {
+      config: { ...config, multipart: REPORT_FORM },
+      schema: { response: { 200: reportSchema, 201: reportSchema } },
+    },
     (request, reply) =>
       readReportUpload(request, async (fields, photoPaths) => {
         const { userId } = request.session;
