@@ -51,6 +51,14 @@ async function registerPlugins(app, { settings }) {
   });
 }
 
+/** Many clients send the JSON content type on every request, also on those without a body. */
+function allowEmptyJsonBody(app) {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) =>
+    text ? parseJson(request, text, done) : done(null),
+  );
+}
+
 async function registerRequestHooks(app, context) {
   app.decorateRequest('session', null);
   app.decorateRequest('staff', null);
@@ -103,6 +111,7 @@ export async function createApp(context) {
     enableRouteCache(context, route);
     app.routeTable.push(route);
   });
+  allowEmptyJsonBody(app);
   await registerPlugins(app, context);
   await registerRequestHooks(app, context);
   await registerOpenApi(app);

@@ -4,5 +4,5 @@ import { z } from 'zod';
 export const createListParameterSchema = (itemSchema, maxCount) =>
   z
     .string()
-    .transform((text) => [...new Set(text.split(',').filter(Boolean))].sort())
+    .transform((text) => [...new Set(text.match(/[^,\s]+/g))].sort())
     .pipe(z.array(itemSchema).max(maxCount));

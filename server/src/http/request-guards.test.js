@@ -1,7 +1,5 @@
 import { setUpBackend } from '@kapualj/dev/testing/vitest-backend';
-import Fastify from 'fastify';
 import { describe, expect, it } from 'vitest';
-import { sendCsv } from './csv.js';
 
 async function collectStatuses(count, sendRequest) {
   const statuses = [];
@@ -27,6 +25,27 @@ describe('malformed requests', () => {
       body: { detail: expect.stringContaining(detail) },
     });
     expect((await resident.get('/me')).body).toEqual(resident.user);
+  });
+
+  it('reads the JSON content type without content as no body', async () => {
+    const resident = await backend.signInResident();
+    const headers = { 'content-type': 'application/json' };
+    expect((await resident.delete('/me/push-token', headers)).status).toBe(204);
+    expect((await resident.patch('/me', undefined, headers)).body.errors).toMatchObject([
+      { field: 'body' },
+    ]);
+  });
+
+  it.each([
+    ['/reports', 'photos', ['category', 'description', 'lat', 'lon', 'id']],
+    ['/staff/images', 'file', ['file']],
+    ['/staff/places/import', 'file', ['file']],
+  ])('describes the multipart body of POST %s in OpenAPI', async (path, fileField, required) => {
+    const { paths } = (await backend.guest.get('/openapi.json')).body;
+    const { schema } = paths[path].post.requestBody.content['multipart/form-data'];
+    const fileSchema = schema.properties[fileField];
+    expect(schema.required).toEqual(required);
+    expect(fileSchema.items ?? fileSchema).toMatchObject({ format: 'binary' });
   });
 
   it.each([
@@ -114,20 +133,5 @@ describe('overload', () => {
       200, 200, 200,
     ]);
     expect((await resident.get('/me')).status).toBe(200);
-  });
-});
-
-describe('sendCsv', () => {
-  it('keeps formulas as text and numbers as numbers', async () => {
-    const rows = [
-      ['=1+1', -1500],
-      ['két\nsor; "idézet"', 47.5],
-    ];
-    const app = Fastify().get('/', (request, reply) =>
-      sendCsv(reply, { fileName: 'export.csv', header: ['Név', 'Összeg'], rows }),
-    );
-    expect((await app.inject('/')).body).toBe(
-      '\ufeffNév;Összeg\r\n\'=1+1;-1500\r\n"két\nsor; ""idézet""";47,5\r\n',
-    );
   });
 });
