@@ -27,8 +27,17 @@ export const versionSchema = z.int32().positive();
 
 export const searchQuerySchema = z.string().trim().max(200);
 
-/** Trimmed text of 1 to `maxLength` characters. */
-export const createTextSchema = (maxLength) => z.string().trim().min(1).max(maxLength);
+// Tabs and line breaks are text, and the server refuses NUL.
+const CONTROL_CHARACTERS = /[\x01-\x08\v\f\x0e-\x1f\x7f-\x9f]+/g;
+
+/** Trimmed text of 1 to `maxLength` characters, with a space for pasted control characters. */
+export const createTextSchema = (maxLength) =>
+  z
+    .string()
+    .overwrite((text) => text.replace(CONTROL_CHARACTERS, ' '))
+    .trim()
+    .min(1)
+    .max(maxLength);
 
 export const createListSchema = (itemSchema) =>
   z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });

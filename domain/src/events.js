@@ -11,10 +11,10 @@ import {
   versionSchema,
 } from './common-schemas.js';
 
-export const EVENT_STATUSES = ['scheduled', 'cancelled', 'sold_out'];
+const EVENT_STATUSES = ['scheduled', 'cancelled', 'sold_out'];
 export const MAX_TICKET_TYPE_COUNT = 20;
 export const MAX_CAPACITY = 1_000_000;
-export const MAX_PRICE_HUF = 1_000_000;
+const MAX_PRICE_HUF = 1_000_000;
 // The payment service refuses smaller payments.
 export const MIN_PRICE_HUF = 10;
 
@@ -22,7 +22,7 @@ const categorySchema = createTextSchema(60);
 const capacitySchema = z.int().min(0).max(MAX_CAPACITY);
 
 /** `sold` includes the seats that pending orders hold. */
-export const ticketTypeSchema = z.object({
+const ticketTypeSchema = z.object({
   id: idSchema,
   eventId: idSchema,
   name: z.string(),
@@ -98,12 +98,13 @@ export const eventInputSchema = z
     imageAlt: z.string().trim().max(300).default(''),
     capacity: capacitySchema.nullable().default(null),
     isDraft: z.boolean().default(false),
-    // An update that leaves the list out keeps the stored ticket types.
+    // `sold_out` is derived, so it means the same as `scheduled` here.
+    status: z.enum(EVENT_STATUSES).optional(),
     ticketTypes: z
       .array(ticketTypeInputSchema)
       .max(MAX_TICKET_TYPE_COUNT)
       .refine(hasDistinctIds, 'duplicate_ticket_type')
-      .optional(),
+      .default([]),
     version: versionSchema.optional(),
   })
   .refine(({ startsAt, endsAt }) => !(Date.parse(endsAt) <= Date.parse(startsAt)), {

@@ -7,7 +7,7 @@ import {
   versionSchema,
 } from './common-schemas.js';
 
-export const QUESTION_KINDS = ['single', 'multi', 'scale', 'text'];
+const QUESTION_KINDS = ['single', 'multi', 'scale', 'text'];
 export const SURVEY_STATUSES = ['draft', 'scheduled', 'open', 'closed'];
 export const SCALE_VALUES = [1, 2, 3, 4, 5];
 export const MAX_QUESTION_COUNT = 50;
@@ -32,13 +32,17 @@ const findRepeatedIndex = (values) =>
 
 const questionInputSchema = z
   .object({
-    id: idSchema.optional(),
+    // The server assigns an id to a question without one, or with a client's own key such as `q1`.
+    id: idSchema.optional().catch(undefined),
     kind: z.enum(QUESTION_KINDS),
     text: createTextSchema(300),
-    options: z.array(createTextSchema(200)).max(MAX_OPTION_COUNT).default([]),
+    options: z.array(createTextSchema(200)).max(MAX_OPTION_COUNT).nullish(),
     required: z.boolean().default(false),
   })
-  .overwrite((question) => (hasOptions(question) ? question : { ...question, options: [] }))
+  .overwrite((question) => ({
+    ...question,
+    options: (hasOptions(question) && question.options) || [],
+  }))
   .superRefine((question, context) => {
     if (hasOptions(question) && question.options.length < 2) {
       context.addIssue({ code: 'custom', path: ['options'], message: 'too_few_options' });

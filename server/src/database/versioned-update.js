@@ -3,7 +3,7 @@ import { buildAssignments, raw, sql } from './sql.js';
 
 /**
  * Updates a row of `table` under optimistic locking and returns it. A stale `version` is a 409 that
- * changes nothing. An API client that sends no `version` overwrites the row.
+ * changes nothing. Without a `version`, the row is overwritten.
  */
 export async function updateVersionedRow(database, table, { id, version }, changes) {
   const row = await database.queryRow(sql`

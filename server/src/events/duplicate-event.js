@@ -5,7 +5,7 @@ import { getStaffEvent } from './event-store.js';
 
 /** Copies an event, with its duration and ticket types, to a draft that begins at `startsAt`. */
 export async function duplicateEvent(context, id, startsAt) {
-  const event = await getStaffEvent(context, id);
+  const { status, ...event } = await getStaffEvent(context, id);
   const durationMs = Date.parse(event.endsAt) - Date.parse(event.startsAt);
   const endsAt = new Date(Date.parse(startsAt) + durationMs).toISOString();
   const { data, error } = eventInputSchema.safeParse({ ...event, startsAt, endsAt, isDraft: true });

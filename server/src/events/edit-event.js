@@ -21,7 +21,7 @@ function assertCapacityCoversSold(field, capacity, sold) {
   }
 }
 
-async function toEventRow(context, { imageUrl, ticketTypes, version, ...columns }) {
+async function toEventRow(context, { imageUrl, ticketTypes, status, version, ...columns }) {
   const placeCount = await context.database.execute(
     sql`SELECT FROM places WHERE id = ${columns.placeId} FOR KEY SHARE`,
   );
@@ -60,10 +60,14 @@ async function replaceTicketTypes(context, storedEvent, ticketTypes) {
 /** `input` is the output of `eventInputSchema`. */
 export const createEvent = (outerContext, input) =>
   runInTransactionContext(outerContext, async (context) => {
+    const row = {
+      ...(await toEventRow(context, input)),
+      isCancelled: input.status === 'cancelled',
+    };
     const { id } = await context.database.queryRow(
-      sql`INSERT INTO events ${buildInsertValues(await toEventRow(context, input))} RETURNING id`,
+      sql`INSERT INTO events ${buildInsertValues(row)} RETURNING id`,
     );
-    const ticketTypes = (input.ticketTypes ?? []).map((type) => ({ ...type, id: null }));
+    const ticketTypes = input.ticketTypes.map((type) => ({ ...type, id: null }));
     await upsertTicketTypes(context, id, ticketTypes);
     return getStaffEvent(context, id);
   });
@@ -72,10 +76,16 @@ export const updateEvent = (outerContext, id, input) =>
   runInTransactionContext(outerContext, async (context) => {
     const { database, clock } = context;
     const storedEvent = await lockEvent(database, id);
+    if (storedEvent.isCancelled) {
+      throw new ApiError(409, 'event_cancelled', 'A cancelled event cannot be changed');
+    }
+    if (input.status === 'cancelled') {
+      throw createFieldError('status', 'only POST /staff/events/:id/cancel cancels an event');
+    }
     assertCapacityCoversSold('capacity', input.capacity, storedEvent.sold);
     const row = await toEventRow(context, input);
     await updateVersionedRow(database, 'events', { id, version: input.version }, row);
-    if (input.ticketTypes) await replaceTicketTypes(context, storedEvent, input.ticketTypes);
+    await replaceTicketTypes(context, storedEvent, input.ticketTypes);
     const event = await getStaffEvent(context, id);
     if (event.isDraft && event.hasOrders) {
       throw createFieldConflict('event_has_orders', 'isDraft', 'an event with orders stays public');

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@kapualj/domain/budapest-time';
-import { createListSchema, idParamsSchema } from '@kapualj/domain/common-schemas';
+import { idParamsSchema } from '@kapualj/domain/common-schemas';
 import {
   cancellationSchema,
   eventCategoryListSchema,
@@ -10,6 +10,7 @@ import {
 } from '@kapualj/domain/events';
 import { getInstantFromNow } from '../clock.js';
 import { sql } from '../database/sql.js';
+import { registerStaffResource } from '../staff/staff-resource.js';
 import { cancelEvent, previewCancellation } from './cancel-event.js';
 import { duplicateEvent } from './duplicate-event.js';
 import { createEvent, deleteEvent, updateEvent } from './edit-event.js';
@@ -20,57 +21,34 @@ const CATEGORY_HISTORY_MS = 400 * DAY_MS;
 
 const params = idParamsSchema;
 
-export function registerEventReadingRoutes(app, context) {
-  const config = { roles: ['editor', 'box_office'] };
+export function registerEventStaffRoutes(app, context) {
+  const config = { roles: ['editor'] };
+  const readConfig = { roles: ['editor', 'box_office'] };
 
-  app.get(
-    '/events',
-    {
-      config,
-      schema: {
-        querystring: staffEventQuerySchema,
-        response: { 200: createListSchema(staffEventSchema) },
-      },
-    },
-    (request) => listStaffEvents(context, request.query),
-  );
-
-  app.get(
-    '/events/:id',
-    { config, schema: { params, response: { 200: staffEventSchema } } },
-    (request) => getStaffEvent(context, request.params.id),
-  );
+  registerStaffResource(app, context, {
+    path: '/events',
+    config,
+    readConfig,
+    params,
+    querystring: staffEventQuerySchema,
+    body: eventInputSchema,
+    recordSchema: staffEventSchema,
+    listRecords: listStaffEvents,
+    getRecord: getStaffEvent,
+    createRecord: createEvent,
+    updateRecord: updateEvent,
+    deleteRecord: deleteEvent,
+  });
 
   app.get(
     '/event-categories',
-    { config, schema: { response: { 200: eventCategoryListSchema } } },
+    { config: readConfig, schema: { response: { 200: eventCategoryListSchema } } },
     () =>
       listCategories(
         context,
         sql`ends_at > ${getInstantFromNow(context.clock, -CATEGORY_HISTORY_MS)}`,
       ),
   );
-}
-
-export function registerEventEditingRoutes(app, context) {
-  const config = { roles: ['editor'] };
-
-  app.post(
-    '/events',
-    { config, schema: { body: eventInputSchema, response: { 201: staffEventSchema } } },
-    async (request, reply) => reply.code(201).send(await createEvent(context, request.body)),
-  );
-
-  app.put(
-    '/events/:id',
-    { config, schema: { params, body: eventInputSchema, response: { 200: staffEventSchema } } },
-    (request) => updateEvent(context, request.params.id, request.body),
-  );
-
-  app.delete('/events/:id', { config, schema: { params } }, async (request, reply) => {
-    await deleteEvent(context, request.params.id);
-    return reply.code(204).send();
-  });
 
   app.post(
     '/events/:id/duplicate',

@@ -1,6 +1,9 @@
 import { sql } from '../database/sql.js';
 import { createExcerpt } from '../html/plain-text.js';
-import { createNotifications } from '../notifications/create-notifications.js';
+import {
+  createNotifications,
+  withdrawNotifications,
+} from '../notifications/create-notifications.js';
 import { buildPublishedCondition } from './news-rows.js';
 
 const getMessageKey = (id) => `news:${id}`;
@@ -25,12 +28,8 @@ const notifyFollowers = (context) =>
     }
   });
 
-/** Takes an item's message out of the inboxes, which also cancels a push that is still waiting. */
-export async function withdrawNotifications(transaction, { id, pushSentAt }) {
-  if (!pushSentAt) return;
-  await transaction.execute(sql`
-    DELETE FROM notifications WHERE created_at >= ${pushSentAt} AND deduplication_key = ${getMessageKey(id)}`);
-}
+export const withdrawNewsMessage = (transaction, { id, pushSentAt }) =>
+  withdrawNotifications(transaction, getMessageKey(id), pushSentAt);
 
 export const notifyFollowersTask = {
   name: 'notify_news_followers',

@@ -8,7 +8,7 @@ import { enqueueJob } from '../jobs/enqueue-job.js';
 import { selectNewestRows } from './newest-rows.js';
 import { SUMMARY_COLUMNS, buildPublishedCondition, toArticle, toSummary } from './news-rows.js';
 import { createSearchText } from './news-search.js';
-import { notifyFollowersTask, withdrawNotifications } from './notify-followers.js';
+import { notifyFollowersTask, withdrawNewsMessage } from './notify-followers.js';
 import { lockTopics } from './topics.js';
 
 function getStatus({ isDraft, publishedAt }, now) {
@@ -60,6 +60,7 @@ async function toColumnValues(context, input) {
     topics: [...new Set(input.topics)],
     imageId: await resolveImageId(context, input.imageUrl),
     imageAlt: input.imageAlt ?? '',
+    publishedAt: input.publishedAt ?? (isDraft ? null : context.clock.now()),
     isDraft,
     isPinned,
     isPushRequested,
@@ -77,38 +78,27 @@ async function saveNewsItem(context, input, writeRow) {
     if (input.isPushRequested) await enqueueJob(transaction, notifyFollowersTask.name);
     const savedRow = await writeRow(transaction, values);
     if (getStatus(savedRow, context.clock.now()) !== 'published')
-      await withdrawNotifications(transaction, savedRow);
+      await withdrawNewsMessage(transaction, savedRow);
     return savedRow;
   });
   return toStaffItem(context, row);
 }
 
-function getPublicationTime({ clock }, { publishedAt, isDraft }) {
-  if (publishedAt) return new Date(publishedAt);
-  return isDraft ? null : clock.now();
-}
-
 export const createNewsItem = (context, input) =>
   saveNewsItem(context, input, (transaction, values) => {
-    const publishedAt = getPublicationTime(context, input);
-    const row = { ...values, publishedAt, createdAt: context.clock.now() };
+    const row = { ...values, createdAt: context.clock.now() };
     return transaction.queryRow(sql`INSERT INTO news ${buildInsertValues(row)} RETURNING *`);
   });
 
-/** An absent `publishedAt` keeps the stored one, and `null` clears it. */
 export const updateNewsItem = (context, id, input) =>
-  saveNewsItem(context, input, (transaction, values) => {
-    const time = getPublicationTime(context, input);
-    const publishedAt =
-      input.publishedAt === undefined ? sql`coalesce(published_at, ${time})` : time;
-    const { version } = input;
-    return updateVersionedRow(transaction, 'news', { id, version }, { ...values, publishedAt });
-  });
+  saveNewsItem(context, input, (transaction, values) =>
+    updateVersionedRow(transaction, 'news', { id, version: input.version }, values),
+  );
 
 export const deleteNewsItem = ({ database }, id) =>
   database.runInTransaction(async (transaction) => {
     const row = await transaction.queryRow(
       sql`DELETE FROM news WHERE id = ${id} RETURNING id, push_sent_at`,
     );
-    await withdrawNotifications(transaction, assertFound(row, 'news item'));
+    await withdrawNewsMessage(transaction, assertFound(row, 'news item'));
   });

@@ -48,7 +48,6 @@ const RESOURCES = [
     params: z.object({ id: topicIdSchema }),
     querystring: searchSchema,
     body: topicInputSchema,
-    listItemSchema: staffTopicSchema,
     recordSchema: staffTopicSchema,
     listRecords: (context, { q }) => listTopics(context, q),
     getRecord: getTopic,

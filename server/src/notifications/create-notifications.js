@@ -30,3 +30,11 @@ export async function createNotifications(transaction, { clock, gateways }, mess
   );
   if (deliveryCount > 0) await enqueueJob(transaction, 'send_push_messages');
 }
+
+/** Deletes a message that was created at `sentAt`, if ever, which also cancels its waiting pushes. */
+export async function withdrawNotifications(transaction, deduplicationKey, sentAt) {
+  if (!sentAt) return;
+  await transaction.execute(sql`
+    DELETE FROM notifications
+    WHERE created_at >= ${sentAt} AND deduplication_key = ${deduplicationKey}`);
+}

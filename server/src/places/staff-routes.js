@@ -19,7 +19,6 @@ export const registerPlaceStaffRoutes = (app, context) =>
       isPositionApproximate: z.stringbool().optional(),
     }),
     body: placeInputSchema.extend({ version: versionSchema.optional() }),
-    listItemSchema: staffPlaceSchema,
     recordSchema: staffPlaceSchema,
     listRecords: listPlaces,
     getRecord: getPlace,

@@ -2,8 +2,13 @@ import { formatDate } from '@kapualj/domain/format';
 import { getLastOpenInstant } from '@kapualj/domain/surveys';
 import { getEnabledFeatures } from '../config/district-settings.js';
 import { sql } from '../database/sql.js';
-import { createNotifications } from '../notifications/create-notifications.js';
+import {
+  createNotifications,
+  withdrawNotifications,
+} from '../notifications/create-notifications.js';
 import { buildStatusCondition } from './survey-rows.js';
+
+const getMessageKey = (id) => `survey:${id}`;
 
 /** The mark and the messages commit together, so a republished survey is not announced again. */
 async function announceOpenSurveys(context) {
@@ -22,11 +27,14 @@ async function announceOpenSurveys(context) {
         title: survey.title,
         body: `Új kérdőív várja a véleményét. Határidő: ${lastDay}`,
         url: `/surveys/${survey.id}`,
-        deduplicationKey: `survey:${survey.id}`,
+        deduplicationKey: getMessageKey(survey.id),
       });
     }
   });
 }
+
+export const withdrawSurveyMessage = (transaction, { id, pushSentAt }) =>
+  withdrawNotifications(transaction, getMessageKey(id), pushSentAt);
 
 export const announceSurveysTask = {
   name: 'announce_open_surveys',

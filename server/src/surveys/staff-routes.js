@@ -34,7 +34,6 @@ export function registerSurveyStaffRoutes(app, context) {
       status: z.enum(SURVEY_STATUSES).optional(),
     }),
     body: surveyInputSchema,
-    listItemSchema: staffSurveySchema,
     recordSchema: staffSurveySchema,
     listRecords: listStaffSurveys,
     getRecord: getStaffSurvey,

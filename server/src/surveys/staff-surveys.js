@@ -5,7 +5,7 @@ import { buildInsertValues, buildSearchCondition, sql } from '../database/sql.js
 import { updateVersionedRow } from '../database/versioned-update.js';
 import { ApiError, assertFound } from '../http/api-error.js';
 import { enqueueJob } from '../jobs/enqueue-job.js';
-import { announceSurveysTask } from './announce-surveys.js';
+import { announceSurveysTask, withdrawSurveyMessage } from './announce-surveys.js';
 import { buildStatusCondition, querySurveyPage } from './survey-rows.js';
 
 const addStatus = (survey, { clock }) => ({
@@ -39,10 +39,8 @@ const assignQuestionIds = (questions, storedQuestions = []) =>
     return { ...question, id: question.id ?? (isStored ? stored.id : randomUUID()) };
   });
 
-const toSurveyRow = ({ version, opensAt, closesAt, ...fields }, questions) => ({
+const toSurveyRow = ({ version, ...fields }, questions) => ({
   ...fields,
-  opensAt: new Date(opensAt),
-  closesAt: new Date(closesAt),
   questions: JSON.stringify(questions),
 });
 
@@ -52,6 +50,8 @@ const saveSurvey = (context, writeRow) =>
     if (survey.status === 'open' && survey.isPushRequested && !survey.pushSentAt) {
       await enqueueJob(transaction, announceSurveysTask.name);
     }
+    if (['draft', 'scheduled'].includes(survey.status))
+      await withdrawSurveyMessage(transaction, survey);
     return survey;
   });
 
@@ -61,12 +61,16 @@ export const createSurvey = (context, input) =>
     return transaction.queryRow(sql`INSERT INTO surveys ${buildInsertValues(row)} RETURNING *`);
   });
 
+const lockSurvey = async (transaction, id) =>
+  assertFound(
+    await transaction.queryRow(sql`SELECT * FROM surveys WHERE id = ${id} FOR NO KEY UPDATE`),
+    'survey',
+  );
+
 export const updateSurvey = (context, id, input) =>
   saveSurvey(context, async (transaction) => {
-    const stored = await transaction.queryRow(
-      sql`SELECT questions, response_count FROM surveys WHERE id = ${id} FOR NO KEY UPDATE`,
-    );
-    const questions = assignQuestionIds(input.questions, assertFound(stored, 'survey').questions);
+    const stored = await lockSurvey(transaction, id);
+    const questions = assignQuestionIds(input.questions, stored.questions);
     if (stored.responseCount > 0 && !isDeepStrictEqual(questions, stored.questions)) {
       throw new ApiError(409, 'questions_frozen', 'questions cannot change once a response exists');
     }
@@ -74,11 +78,12 @@ export const updateSurvey = (context, id, input) =>
     return updateVersionedRow(transaction, 'surveys', { id, version: input.version }, row);
   });
 
-export async function deleteSurvey(context, id) {
-  const deletedCount = await context.database.execute(
-    sql`DELETE FROM surveys WHERE id = ${id} AND response_count = 0`,
-  );
-  if (deletedCount > 0) return;
-  const { responseCount } = await getStaffSurvey(context, id);
-  throw new ApiError(409, 'survey_has_responses', `The survey has ${responseCount} responses`);
-}
+export const deleteSurvey = ({ database }, id) =>
+  database.runInTransaction(async (transaction) => {
+    const survey = await lockSurvey(transaction, id);
+    if (survey.responseCount > 0) {
+      throw new ApiError(409, 'survey_has_responses', `responseCount is ${survey.responseCount}`);
+    }
+    await transaction.execute(sql`DELETE FROM surveys WHERE id = ${id}`);
+    await withdrawSurveyMessage(transaction, survey);
+  });

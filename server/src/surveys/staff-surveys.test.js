@@ -69,10 +69,16 @@ describe('/staff/surveys', () => {
     expect(await listUrls()).toEqual([]);
 
     await backend.advanceClock(5);
+    expect(await listUrls()).toEqual([`/surveys/${survey.id}`]);
+
+    // Unpublishing or deleting withdraws the message, and republishing sends no second one.
     await putSurvey(survey, { isDraft: true });
     await putSurvey(survey, { isDraft: false });
+    const { body: deletedSurvey } = await postSurvey({ isPushRequested: true });
     await backend.runDueJobs();
-    expect(await listUrls()).toEqual([`/surveys/${survey.id}`]);
+    expect(await listUrls()).toEqual([`/surveys/${deletedSurvey.id}`]);
+    await editor.delete(`/staff/surveys/${deletedSurvey.id}`);
+    expect(await listUrls()).toEqual([]);
   });
 });
 
