@@ -3,7 +3,10 @@ import { z } from 'zod';
 import { createFieldError } from '../http/api-error.js';
 
 /** The key of a list that is ordered by an instant and then by id. */
-export const instantKeySchema = z.tuple([instantSchema, idSchema]);
+const instantKeySchema = z.tuple([instantSchema, idSchema]);
+
+/** The key of a list that is ordered by a text, in which PostgreSQL allows no NUL, and then by id. */
+export const textKeySchema = z.tuple([z.string().refine((text) => !text.includes('\0')), idSchema]);
 
 /** The sort key inside `cursor`, or `null` on the first page. */
 export function decodeCursor(cursor, keySchema = instantKeySchema) {

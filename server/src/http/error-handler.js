@@ -26,6 +26,9 @@ function toApiError(error, request) {
   if (error.statusCode >= 400 && error.statusCode < 500) {
     return new ApiError(error.statusCode, 'malformed_request', error.message);
   }
+  if (error.constraint?.endsWith('_user_id_fkey')) {
+    return new ApiError(401, 'unauthorized', 'The account has been deleted');
+  }
   if (isTransientError(error)) {
     return new ApiError(503, 'unavailable', 'The database is temporarily unavailable');
   }

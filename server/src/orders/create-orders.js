@@ -14,12 +14,13 @@ async function loadBuyers(transaction, eventId, userIds) {
     SELECT id, user_id, ${ORDER_ITEMS_JSON} AS items FROM orders
     WHERE user_id = ANY (${userIds}) AND event_id = ${eventId} AND status = 'pending'
     FOR NO KEY UPDATE`);
+  // An account that is being deleted is left out: its deletion may be waiting for the event's lock.
   const buyers = await transaction.queryRows(sql`
     SELECT id, (
       SELECT count(*) FROM orders JOIN tickets ON order_id = orders.id
       WHERE user_id = users.id AND orders.event_id = ${eventId} AND orders.status = 'paid'
         AND price_huf = 0 AND tickets.status <> 'void') AS free_ticket_count
-    FROM users WHERE id = ANY (${userIds})`);
+    FROM users WHERE id = ANY (${userIds}) FOR KEY SHARE SKIP LOCKED`);
   return new Map(
     buyers.map((buyer) => [
       buyer.id,
@@ -78,11 +79,7 @@ async function storeAllocation(transaction, context, sale, { newOrders, replaced
   if (freeOrders.length > 0) await issueTickets(transaction, context, sale.event, freeOrders);
 }
 
-/**
- * Creates, in one transaction, the orders of `requests` (`{id, userId, items}`), whose first item
- * has `ticketTypeId`. Resolves to an ApiError or `{order, isNew}` per request.
- */
-export async function createOrders(context, ticketTypeId, requests) {
+async function runOrderTransaction(context, ticketTypeId, requests) {
   let changedEventId;
   const results = await context.database.runInTransaction(async (transaction) => {
     const ticketType = await transaction.queryRow(
@@ -110,3 +107,14 @@ export async function createOrders(context, ticketTypeId, requests) {
   if (changedEventId) await invalidateEvent(context, changedEventId);
   return results;
 }
+
+/**
+ * Creates, in one transaction, the orders of `requests` (`{id, userId, items}`), whose first item
+ * has `ticketTypeId`. Resolves to an ApiError or `{order, isNew}` per request.
+ */
+export const createOrders = (context, ticketTypeId, requests) =>
+  runOrderTransaction(context, ticketTypeId, requests).catch((error) => {
+    // An order for another event has just taken one of the ids, and the next attempt sees it.
+    if (error.constraint !== 'orders_pkey') throw error;
+    return runOrderTransaction(context, ticketTypeId, requests);
+  });

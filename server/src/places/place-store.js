@@ -1,16 +1,12 @@
-import { idSchema } from '@kapualj/domain/common-schemas';
 import { sortHours } from '@kapualj/domain/opening-hours';
-import { z } from 'zod';
-import { createPage, decodeCursor } from '../database/pagination.js';
+import { createPage, decodeCursor, textKeySchema } from '../database/pagination.js';
 import { buildInsertValues, buildSearchCondition, joinConditions, sql } from '../database/sql.js';
 import { updateVersionedRow } from '../database/versioned-update.js';
 import { ApiError, assertFound } from '../http/api-error.js';
-import { assertStorableText } from '../http/text-guard.js';
 import { getImageUrls, resolveImageId } from '../images/image-store.js';
 import { BLANK_PLACE, getChangedFields } from './imported-fields.js';
 
 const FOREIGN_KEY_ERROR_CODES = ['23001', '23503'];
-const sortKeySchema = z.tuple([z.string(), idSchema]);
 
 export const buildPublicColumns = (settings) => sql`
   id, name, category, lat, lon, address, phone, web, hours,
@@ -22,8 +18,7 @@ const buildStaffColumns = (settings) =>
 
 export async function listPlaces({ database, settings }, query) {
   const { q, category, isPositionApproximate, cursor, limit } = query;
-  const sortKey = decodeCursor(cursor, sortKeySchema);
-  assertStorableText(sortKey, ['cursor']);
+  const sortKey = decodeCursor(cursor, textKeySchema);
   const rows = await database.queryRows(sql`
     SELECT ${buildStaffColumns(settings)}, left(search_text, 60) AS sort_text FROM places
     WHERE ${joinConditions([
@@ -63,6 +58,8 @@ export async function createPlace(context, input) {
 export async function updatePlace(context, id, { version, ...input }) {
   const row = await toPlaceRow(context, input);
   await context.database.runInTransaction(async (transaction) => {
+    // Waiting for an import's table lock while holding the row lock would be a deadlock.
+    await transaction.execute(sql`LOCK TABLE places IN ROW EXCLUSIVE MODE`);
     const current = await transaction.queryRow(
       sql`SELECT *, hours::text FROM places WHERE id = ${id} FOR NO KEY UPDATE`,
     );
