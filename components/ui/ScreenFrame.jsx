@@ -48,22 +48,30 @@ export function ScreenFrame({ hero, toolbar, footer, resource, renderBody, ...he
       paddingTop: hero || (titleHeader && isHeaderFixed) ? 0 : VERTICAL_PADDING,
       paddingBottom: (footer ? 0 : bottomInset) + SCREEN_PADDING,
     },
-    refreshControl: resource && (
-      <RefreshControl
-        refreshing={Boolean(resource.isRefreshing)}
-        onRefresh={() => resource.refresh()}
-        tintColor={colors.accent}
-        colors={[colors.accent]}
-        progressBackgroundColor={colors.raised}
-      />
-    ),
+    // On Android the control wraps the scroll view, so adding it later would remount the content.
+    refreshControl:
+      resource || Platform.OS === 'android' ? (
+        <RefreshControl
+          enabled={Boolean(resource)}
+          refreshing={Boolean(resource?.isRefreshing)}
+          onRefresh={() => resource?.refresh()}
+          tintColor={colors.accent}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.raised}
+        />
+      ) : undefined,
   };
 
   return (
     <View role="main" className="flex-1 bg-background">
       <Glows />
       {/* Android draws edge to edge and no longer resizes the window, so both platforms pad. */}
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: insets.top }}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The footer's padding for the home indicator may lie under the keyboard.
+        keyboardVerticalOffset={footer ? -insets.bottom : 0}
+        style={{ flex: 1, paddingTop: insets.top }}
+      >
         {hero && <HeroBar {...headerProps} isOpaque={isHeroScrolledAway} />}
         {isHeaderFixed && titleHeader && (
           <View

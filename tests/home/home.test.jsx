@@ -78,13 +78,16 @@ it('starts on a shared link, shares the same link, and has Home behind it', asyn
 it('finds news without accents and opens a result', async () => {
   await openApp(backend, '/news/search');
 
-  fireEvent.changeText(
-    await screen.findByPlaceholderText('Keresés a hírekben'),
-    'vizvezeteket cserelnek',
-  );
+  const searchField = await screen.findByPlaceholderText('Keresés a hírekben');
+  const controlCount = screen.UNSAFE_getAllByType(RefreshControl).length;
+  fireEvent.changeText(searchField, 'vizvezeteket cserelnek');
   // The list accepts touches once its rows have reported their size.
   const layout = { x: 0, y: 0, width: 354, height: 122 };
   fireEvent(await screen.findByTestId('news-card'), 'layout', { nativeEvent: { layout } });
+  // On Android, a control that appeared with the results would remount the list.
+  expect(screen.UNSAFE_getAllByType(RefreshControl)).toHaveLength(
+    controlCount + Platform.select({ ios: 1, android: 0 }),
+  );
   await pressButton(/^Útlezárás: Vízvezetéket/);
 
   await screen.findByText('A lezárás ideje');
