@@ -42,6 +42,8 @@ export const reportsFeature = {
     status_unchanged: 'A bejelentés már ebben az állapotban van.',
     report_merged: 'Ezt a bejelentést időközben összevonták egy másikkal.',
     invalid_merge_target: 'Ezzel a bejelentéssel nem vonható össze.',
+    merge_target_not_accepted:
+      'A másik bejelentés még nincs befogadva. Előbb fogadja be, vagy azt vonja össze ezzel.',
     invalid_assignee: 'Ez a munkatárs már nem kezelhet bejelentéseket.',
   },
 };

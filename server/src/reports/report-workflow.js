@@ -76,6 +76,10 @@ export const mergeReport = (context, id, { targetId, authorName }) =>
       throw createFieldError('targetId', message, 'invalid_merge_target');
     }
     if (report.status !== target.status) {
+      if (!getNextStatuses(report.status).includes(target.status)) {
+        const detail = `status ${report.status} cannot return to that of targetId, ${target.status}`;
+        throw new ApiError(409, 'merge_target_not_accepted', detail);
+      }
       const change = { status: target.status, note: MERGE_NOTE, authorName };
       await applyStatus(transaction, context, id, change);
     }

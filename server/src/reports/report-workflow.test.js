@@ -152,6 +152,17 @@ describe('merging', () => {
     expect((await postAction(duplicate, 'status', change)).status).toBe(200);
   });
 
+  it('refuses a merge that would move a report back to submitted', async () => {
+    const duplicate = await fileReport(neighbour);
+    await setReportStatus(staff, duplicate, 'in_progress');
+    const { body } = await postAction(duplicate, 'merge', { targetId: report.id });
+    expect(body.code).toBe('merge_target_not_accepted');
+    expect(getStatuses(await getReport(neighbour, duplicate))).toEqual([
+      'submitted',
+      'in_progress',
+    ]);
+  });
+
   it('keeps merged reports one level deep and refuses a cycle, simultaneous merges too', async () => {
     const [second, third] = [await fileReport(neighbour), await fileReport(neighbour)];
     await postAction(third, 'merge', { targetId: second.id });
