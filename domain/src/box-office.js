@@ -28,7 +28,7 @@ export const staffOrderQuerySchema = orderQuerySchema.extend({
 export const staffOrderSchema = orderSchema.extend({ buyer: buyerSchema });
 
 /** Why a refund failed. `reversed`: the card's bank sent a completed refund back. */
-export const REFUND_FAILURES = ['insufficient_balance', 'refused', 'unreachable', 'reversed'];
+const REFUND_FAILURES = ['insufficient_balance', 'refused', 'unreachable', 'reversed'];
 
 export const refundSchema = z.object({
   id: idSchema,

@@ -6,7 +6,7 @@ import { getEventTag, parseQrPayload } from './qr-payload.js';
 import { parseTicketCode, ticketSchema } from './tickets.js';
 
 /** Each result but `admitted` is also the `code` of a refusal by `POST /staff/check-ins`. */
-export const CHECK_IN_RESULTS = ['admitted', 'already_used', 'void', 'wrong_event', 'not_a_ticket'];
+const CHECK_IN_RESULTS = ['admitted', 'already_used', 'void', 'wrong_event', 'not_a_ticket'];
 export const MAX_ADMISSIONS_PER_UPLOAD = 200;
 
 const doorTicketSchema = ticketSchema.pick({
@@ -28,7 +28,7 @@ export const checkInInputSchema = z.object({
   qrPayload: z.string().min(1).max(8000),
 });
 
-export const checkInSchema = z.object({
+const checkInSchema = z.object({
   id: idSchema,
   result: z.enum(CHECK_IN_RESULTS),
   scannedAt: instantSchema,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createTextSchema, httpsUrlSchema, positionSchema } from './common-schemas.js';
 import { boundarySchema } from './geo.js';
 
-export const LINK_NAMES = [
+const LINK_NAMES = [
   'parking',
   'transitTicket',
   'vignette',

@@ -13,10 +13,10 @@ import {
 export const NEWS_TYPES = ['news', 'announcement', 'road_closure', 'development'];
 export const NEWS_PAGE_SIZE = 10;
 export const MAX_ARTICLE_BATCH_SIZE = 25;
-export const MAX_ROAD_CLOSURE_POINTS = 200;
+const MAX_ROAD_CLOSURE_POINTS = 200;
 const MAX_TOPICS_PER_ITEM = 10;
 
-export const topicSchema = z.object({ id: z.string(), name: z.string() });
+const topicSchema = z.object({ id: z.string(), name: z.string() });
 export const topicListSchema = createListSchema(topicSchema);
 
 /** Without an `id`, the server derives one from the name. */
@@ -46,7 +46,7 @@ export const roadClosureListSchema = createListSchema(
 export const isRoadClosureInForce = ({ startsAt, endsAt }, now) =>
   new Date(startsAt) <= now && now < new Date(endsAt);
 
-export const newsSummarySchema = z.object({
+const newsSummarySchema = z.object({
   id: idSchema,
   title: z.string(),
   type: z.string(),

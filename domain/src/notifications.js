@@ -33,7 +33,7 @@ export const pushTokenSchema = z.object({
   platform: z.enum(['ios', 'android']),
 });
 
-export const QUIET_HOURS = { start: '21:00', end: '07:00' };
+const QUIET_HOURS = { start: '21:00', end: '07:00' };
 
 /** Cancellations and messages about money are absent: they never wait. */
 export const QUIET_HOURS_KINDS = ['report', 'reminder', 'news', 'survey'];

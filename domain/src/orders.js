@@ -12,7 +12,7 @@ export const ORDER_TIMEOUT_MS = 15 * MINUTE_MS;
 export const MAX_TICKETS_PER_ORDER = 10;
 export const MAX_FREE_TICKETS_PER_EVENT = 10;
 
-export const ORDER_STATUSES = ['pending', 'paid', 'failed', 'expired', 'refunded'];
+const ORDER_STATUSES = ['pending', 'paid', 'failed', 'expired', 'refunded'];
 /** A `declined` attempt is still open: the buyer can try another card at the same address. */
 export const PAYMENT_STATUSES = ['pending', 'declined', 'succeeded', 'cancelled', 'expired'];
 export const REFUND_STATUSES = ['pending', 'succeeded', 'failed'];

@@ -16,7 +16,7 @@ export const REPORT_STATUS_LABELS = {
   rejected: 'Elutasítva',
 };
 export const REPORT_CATEGORIES = Object.keys(REPORT_CATEGORY_LABELS);
-export const REPORT_STATUSES = Object.keys(REPORT_STATUS_LABELS);
+const REPORT_STATUSES = Object.keys(REPORT_STATUS_LABELS);
 
 export const MIN_DESCRIPTION_LENGTH = 10;
 export const MAX_DESCRIPTION_LENGTH = 1000;

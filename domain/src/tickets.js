@@ -3,7 +3,7 @@ import { createListSchema, idSchema, instantSchema } from './common-schemas.js';
 import { eventSummarySchema } from './events.js';
 import { REFUND_STATUSES } from './orders.js';
 
-export const TICKET_STATUSES = ['valid', 'used', 'void'];
+const TICKET_STATUSES = ['valid', 'used', 'void'];
 
 // Leaves out the symbols that look alike (0 and O; 1, I and L), and Y and Z, which change places
 // between the Hungarian and the English keyboard layout.

@@ -4,6 +4,7 @@ import { AGE_GROUP_THRESHOLDS_DAYS, RESOLUTION_PERIOD_DAYS } from '@kapualj/doma
 import ReportIcon from '@mui/icons-material/CampaignRounded';
 import { useStaffQuery } from '../api/useStaffQuery.js';
 import { DashboardCard } from '../ui/DashboardCard.jsx';
+import { getListPath } from '../ui/list-path.js';
 import { QueryState } from '../ui/QueryState.jsx';
 import { RecordTable } from '../ui/RecordTable.jsx';
 import { Section } from '../ui/Section.jsx';
@@ -17,8 +18,7 @@ function formatDuration(hours) {
   return hours < 24 ? `${formatNumber(hours, 1)} óra` : `${formatNumber(hours / 24, 1)} nap`;
 }
 
-const getQueuePath = ({ category }) =>
-  `/reports?${new URLSearchParams({ filter: JSON.stringify({ status: 'open', category }) })}`;
+const getQueuePath = ({ category }) => getListPath('reports', { status: 'open', category });
 
 const AGE_COLUMNS = [0, ...AGE_GROUP_THRESHOLDS_DAYS].map((firstDay, index) => {
   const nextGroupDay = AGE_GROUP_THRESHOLDS_DAYS[index];

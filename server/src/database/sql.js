@@ -1,7 +1,7 @@
 import { getSearchTerms } from '@kapualj/domain/search-text';
-import sql, { empty, join, raw } from 'sql-template-tag';
+import sql, { join, raw } from 'sql-template-tag';
 
-export { empty, join, raw, sql };
+export { join, raw, sql };
 
 const toColumn = (key) => raw(`"${key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`)}"`);
 

@@ -1,9 +1,8 @@
 import { convertWordLists } from '@kapualj/domain/word-lists';
 import sanitizeHtml from 'sanitize-html';
 import { ApiError } from '../http/api-error.js';
-import { getImageUrls } from '../images/image-store.js';
+import { getImageUrls, parseImageId } from '../images/image-store.js';
 
-const STORED_IMAGE_PATH = /\/images\/([0-9a-f-]{36})\/\w+\.webp$/;
 // Word separates paragraphs with empty ones.
 const EMPTY_PARAGRAPH = /<p>(?:\s|<br \/>|<\/?(?:strong|em|u)>){0,100}<\/p>/g;
 // Parsing takes quadratic time in the depth, and renderers recurse through it.
@@ -41,7 +40,7 @@ const TAG_REPLACEMENTS = {
 };
 
 const getStoredImageUrl = (settings, url = '') =>
-  getImageUrls(settings, url.match(STORED_IMAGE_PATH)?.[1]).imageUrl;
+  getImageUrls(settings, parseImageId(url)).imageUrl;
 
 function createDepthGuard() {
   let depth = 0;

@@ -42,10 +42,13 @@ export const getImageUrls = ({ publicUrl }, imageId) => ({
   thumbnailUrl: imageId ? `${publicUrl}/images/${imageId}/thumbnail.webp` : null,
 });
 
+/** The image id in a URL from `getImageUrls`, whatever its origin, or `undefined`. */
+export const parseImageId = (imageUrl) => imageUrl.match(IMAGE_PATH)?.[1];
+
 /** The id behind an `imageUrl` that `POST /staff/images` returned, or `null` for no URL. */
 export async function resolveImageId({ database }, imageUrl, field = 'imageUrl') {
   if (!imageUrl) return null;
-  const id = imageUrl.match(IMAGE_PATH)?.[1];
+  const id = parseImageId(imageUrl);
   if (id && (await database.execute(sql`SELECT FROM images WHERE id = ${id}`))) return id;
   throw createFieldError(field, 'expected an imageUrl from POST /staff/images');
 }

@@ -1,5 +1,6 @@
 import { idParamsSchema } from '@kapualj/domain/common-schemas';
 import { findPublishedEvent } from '../events/event-store.js';
+import { getEventCacheTag } from '../events/seats.js';
 import { assertFound } from '../http/api-error.js';
 import { findPublishedArticles } from '../news/articles.js';
 import { renderPage } from './layout.js';
@@ -33,7 +34,7 @@ export function registerPublicPageRoutes(app, context) {
 
   registerPage(
     '/esemenyek/:id',
-    { tags: ({ params }) => [`event:${params.id}`], params: idParamsSchema },
+    { tags: ({ params }) => [getEventCacheTag(params.id)], params: idParamsSchema },
     async ({ id }) => createEventPage(assertFound(await findPublishedEvent(context, id))),
   );
 

@@ -1,23 +1,19 @@
 import { HOUR_MS } from '@kapualj/domain/budapest-time';
-import { idSchema } from '@kapualj/domain/common-schemas';
 import { SETUP_LINK_LIFETIME_HOURS } from '@kapualj/domain/staff';
-import { z } from 'zod';
 import { getInstantFromNow } from '../clock.js';
 import { encryptText } from '../crypto/encryption.js';
 import { createToken, hashToken } from '../crypto/tokens.js';
-import { createPage, decodeCursor } from '../database/pagination.js';
+import { createPage, decodeCursor, textKeySchema } from '../database/pagination.js';
 import { buildInsertValues, buildSearchCondition, joinConditions, sql } from '../database/sql.js';
 import { updateVersionedRow } from '../database/versioned-update.js';
 import { ApiError, assertFound } from '../http/api-error.js';
 import { deleteAccountSessions } from './staff-sessions.js';
 import { createTotpSecret } from './totp.js';
 
-const nameKeySchema = z.tuple([z.string().refine((name) => !name.includes('\0')), idSchema]);
-
 const toAccount = (row) => ({ ...row, isSetUp: row.setupTokenHash === null });
 
 export async function listAccounts({ database }, { q, cursor, limit }) {
-  const key = decodeCursor(cursor, nameKeySchema);
+  const key = decodeCursor(cursor, textKeySchema);
   const conditions = joinConditions([
     buildSearchCondition(sql`normalize_search_text(display_name || ' ' || email)`, q),
     key && sql`(normalize_search_text(display_name), id) > (${key[0]}, ${key[1]})`,
