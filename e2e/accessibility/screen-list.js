@@ -72,8 +72,8 @@ export const listScreens = (records) => [
       { button: 'Név módosítása', text: 'Mentés' },
       { dialogButton: 'Bezárás' },
       { button: 'Kijelentkezés', text: 'Kijelentkezik?' },
-      { dialogButton: 'Kijelentkezés', text: 'Jegyvásárláshoz' },
+      { dialogButton: 'Mégse' },
     ],
   },
-  { route: 'sign-in', text: 'Google' },
+  { route: 'sign-in', isForGuest: true, text: 'Google' },
 ];

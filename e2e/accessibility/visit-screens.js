@@ -55,7 +55,12 @@ export async function visitScreens({ app, page, backend }, { textScale, findProb
 
   for (const screen of listScreens(records)) {
     await test.step(screen.route, async () => {
-      await page.evaluate(changeLocation, getRoutePath(screen));
+      if (screen.isForGuest) {
+        await page.evaluate(() => localStorage.removeItem('user'));
+        await app.open(getRoutePath(screen));
+      } else {
+        await page.evaluate(changeLocation, getRoutePath(screen));
+      }
       await inspectScreen(screen.route, screen.text);
       for (const { query, button, dialogButton, text, route = screen.route } of screen.steps ??
         []) {

@@ -38,7 +38,11 @@ test('acceptance check 12: the theme follows the system until the user chooses o
   await expectBackground(LIGHT_BACKGROUND);
 });
 
-test('acceptance check 12: nothing animates with reduced motion', async ({ app, page }) => {
+test('acceptance check 12: nothing animates with reduced motion', async ({
+  app,
+  page,
+  backend,
+}) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   // Requests never time out, so the skeletons stay however slow the machine is.
   await page.addInitScript(() => {
