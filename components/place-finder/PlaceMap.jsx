@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DistrictMap } from '../map/DistrictMap';
 import { SCREEN_GAP, SCREEN_PADDING, useBottomInset } from '../ui/layout';
@@ -23,6 +23,12 @@ const OVERLAY_STYLE = {
   gap: SCREEN_GAP,
   paddingHorizontal: SCREEN_PADDING,
 };
+
+// On iOS, `display: none` destroys the native views, and Skia's comes back without its picture.
+const HIDDEN_STYLE = Platform.select({
+  web: { display: 'none' },
+  default: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
+});
 
 export function PlaceMap({
   resource,
@@ -73,7 +79,9 @@ export function PlaceMap({
     <View
       role="main"
       className="flex-1 bg-background"
-      style={{ display: isHidden ? 'none' : 'flex' }}
+      aria-hidden={isHidden}
+      collapsable={false}
+      style={isHidden ? HIDDEN_STYLE : undefined}
     >
       <View pointerEvents="box-none" style={{ ...OVERLAY_STYLE, top, paddingTop: 14 }}>
         <View

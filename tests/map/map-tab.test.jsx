@@ -60,6 +60,17 @@ test('leads to the system settings when the permission is permanently denied', a
   expect(requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
+test('keeps the native map view behind the list, hidden from screen readers', async () => {
+  await openWithMap('/map');
+  await layOutMap();
+  await pressButton('Listanézet');
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Nagyítás' })).toBeNull());
+  const surface = screen.getByTestId('map-surface', { includeHiddenElements: true });
+  for (let element = surface; element; element = element.parent) {
+    if (typeof element.type === 'string') expect(element).not.toHaveStyle({ display: 'none' });
+  }
+});
+
 test('keeps the list usable when the archive cannot be read', async () => {
   await openWithMap('/map', {
     ...createSampleMapTiles(),
