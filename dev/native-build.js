@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from './web-build.js';
+import { EXPO_CLI_PATH, EXPO_ENVIRONMENT, PROJECT_DIRECTORY } from './web-build.js';
 
 const PLATFORMS = ['ios', 'android'];
 
@@ -16,12 +16,14 @@ export async function exportNativeBundles(projectDirectory, extraArguments = [])
   await promisify(execFile)(
     process.execPath,
     [
-      ...[EXPO_CLI_PATH, 'export', '--output-dir', outputDirectory],
+      ...[EXPO_CLI_PATH, 'export', '--source-maps', '--dump-assetmap', ...extraArguments],
       ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
-      ...['--source-maps', '--dump-assetmap', ...extraArguments],
+      // Directly after a flag, Expo would read the directory as that flag's value.
+      ...['--output-dir', outputDirectory, projectDirectory],
     ],
     {
-      cwd: projectDirectory,
+      // Tailwind looks for its configuration in the working directory.
+      cwd: PROJECT_DIRECTORY,
       env: { ...process.env, ...EXPO_ENVIRONMENT, NODE_ENV: 'production' },
     },
   );
