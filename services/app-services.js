@@ -10,10 +10,14 @@ import { createSession } from './session/session';
 import { createSettingsStore } from './settings-store';
 import { deleteAllSurveyDrafts } from './survey-drafts';
 
+// Android remounts the app with each new activity. Two mounts would share one native connection,
+// which closes as soon as the first mount's handle is garbage-collected.
+const openConnection = () => openDatabaseAsync('kapualj.db', { useNewConnection: true });
+
 /** Adds the services that are the same on every platform to the ones that an entry point passes. */
 export function createAppServices(platformServices) {
   const base = { ...platformServices, storage: AsyncStorage };
-  const database = createDatabase(() => openDatabaseAsync('kapualj.db'));
+  const database = createDatabase(openConnection);
   const deviceStatus = createDeviceStatus();
   const session = createSession(base);
   const api = createApiClient({ ...base, session });
@@ -23,6 +27,7 @@ export function createAppServices(platformServices) {
   const resources = createResourceCache({ ...base, api, responseStore, deviceStatus });
   session.addSignOutHandler(resources.deleteOwnerEntries);
   session.addSignOutHandler(() => deleteAllSurveyDrafts(base.storage));
+  session.addSignOutHandler(() => base.sharing.deleteSharedFiles());
 
   const restoreState = () =>
     Promise.all([

@@ -1,3 +1,4 @@
+import { createSerialRunner } from '../../utils/create-serial-runner';
 import { MIGRATIONS } from './migrations';
 
 async function applyMigrations(connection) {
@@ -13,6 +14,8 @@ async function applyMigrations(connection) {
 /** expo-sqlite's query methods, on a connection that is opened and migrated at the first query. */
 export function createDatabase(openConnection) {
   let connectionPromise;
+  // expo-sqlite runs statements on a thread pool, where a delete could overtake an earlier write.
+  const runSerially = createSerialRunner();
 
   function getConnection() {
     connectionPromise ??= openConnection()
@@ -27,6 +30,6 @@ export function createDatabase(openConnection) {
   return {
     getAllAsync: async (...query) => (await getConnection()).getAllAsync(...query),
     getFirstAsync: async (...query) => (await getConnection()).getFirstAsync(...query),
-    runAsync: async (...query) => (await getConnection()).runAsync(...query),
+    runAsync: (...query) => runSerially(async () => (await getConnection()).runAsync(...query)),
   };
 }

@@ -61,6 +61,7 @@ it('shares the export as a file, then deletes the account after a warning about 
   await screen.findByText(/Önnek 1 érvényes jegye van/);
   await pressButton('Végleges törlés');
   await screen.findByText('A fiókját töröltük.');
+  expect(new File(shareAsync.mock.calls[0][0]).exists).toBe(false);
   expect(await getProfileStatus()).toBe(401);
 });
 
