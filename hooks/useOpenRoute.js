@@ -9,9 +9,7 @@ export function useOpenRoute() {
   const { t } = useTranslation();
 
   return async function openRoute(destination) {
-    for (const link of getRouteLinks(destination, Platform.OS)) {
-      if (await openSystemLink(link)) return;
-    }
-    showToast(t('places.noMapsApp'), { type: 'error' });
+    const isOpened = await openSystemLink(...getRouteLinks(destination, Platform.OS));
+    if (!isOpened) showToast(t('places.noMapsApp'), { type: 'error' });
   };
 }

@@ -1,14 +1,16 @@
 import { openURL } from 'expo-linking';
+import { Platform } from 'react-native';
 import { getSystemUrls } from '../utils/link-policy';
 
-/** Hands `url` to the operating system. Resolves to whether any app took it. */
-export async function openSystemLink(url) {
-  for (const systemUrl of getSystemUrls(url)) {
-    const isOpened = await openURL(systemUrl).then(
+/** Offers `urls` to the operating system in order. Resolves to whether any app took one. */
+export async function openSystemLink(...urls) {
+  for (const url of urls.flatMap(getSystemUrls)) {
+    const isHandled = await openURL(url).then(
       () => true,
-      () => false,
+      // iOS also rejects when the user cancels its call prompt.
+      () => Platform.OS === 'ios' && url.startsWith('tel:'),
     );
-    if (isOpened) return true;
+    if (isHandled) return true;
   }
   return false;
 }

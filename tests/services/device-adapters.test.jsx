@@ -3,12 +3,15 @@ import { signInAsync } from 'expo-apple-authentication';
 import { File } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
+import * as SQLite from 'expo-sqlite';
 import { dismissAuthSession, openAuthSessionAsync } from 'expo-web-browser';
 import { Linking, Platform, Share } from 'react-native';
+import { createAppServices } from '../../services/app-services';
 import { createCrashReporter } from '../../services/device/crash-reporter';
 import { createSharing } from '../../services/device/sharing';
 import { createSignIn } from '../../services/device/sign-in';
 import { createTokenStore } from '../../services/device/token-store';
+import { openSystemLink } from '../../services/open-system-link';
 import { requestCredentials } from '../../services/session/request-credentials';
 import { createCalendarFile } from '../../utils/calendar-file';
 
@@ -66,6 +69,17 @@ describe('sharing', () => {
     expect(await new File(secondUri).text()).toContain('SUMMARY:Vásár');
     expect(options).toEqual({ mimeType: 'text/calendar' });
   });
+});
+
+it("takes a rejected call as the user's cancellation on iOS only", async () => {
+  Linking.openURL.mockRejectedValueOnce(new Error('Unable to open URL'));
+  expect(await openSystemLink('tel:+3615550101')).toBe(Platform.OS === 'ios');
+});
+
+it('shares no native database connection with an earlier mount of the app', async () => {
+  const openDatabase = jest.spyOn(SQLite, 'openDatabaseAsync');
+  await createAppServices({}).database.getFirstAsync('SELECT 1');
+  expect(openDatabase).toHaveBeenCalledWith('kapualj.db', { useNewConnection: true });
 });
 
 it('keeps tokens in the keychain of this device only', async () => {
