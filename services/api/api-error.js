@@ -1,7 +1,7 @@
 const CONNECTION_ERROR_CODES = ['network_error', 'timeout'];
 
 /**
- * A failed API call. `code` is the server's, or one of `network_error`, `timeout`, `aborted`,
+ * A failed API call. `code` is the server's, or one of `network_error`, `timeout`,
  * `invalid_response` and `session_expired`. `problem` holds the server's problem details.
  */
 export class ApiError extends Error {

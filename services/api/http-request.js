@@ -10,24 +10,15 @@ async function fetchText(url, init) {
 }
 
 /** Rejects at the timeout even if the platform's fetch does not abort a body that has started. */
-function fetchWithTimeout(url, { signal, timeoutMs, ...init }) {
+function fetchWithTimeout(url, { timeoutMs, ...init }) {
   return new Promise((resolve, reject) => {
-    if (signal?.aborted) throw new ApiError('aborted');
     const controller = new AbortController();
-    const timer = setTimeout(() => abortRequest('timeout'), timeoutMs);
-    const handleAbort = () => abortRequest('aborted');
-    function releaseListeners() {
-      clearTimeout(timer);
-      signal?.removeEventListener('abort', handleAbort);
-    }
-    function abortRequest(code) {
-      reject(new ApiError(code));
-      releaseListeners();
+    const timer = setTimeout(() => {
+      reject(new ApiError('timeout'));
       controller.abort();
-    }
-    signal?.addEventListener('abort', handleAbort);
+    }, timeoutMs);
     fetchText(url, { ...init, signal: controller.signal })
-      .finally(releaseListeners)
+      .finally(() => clearTimeout(timer))
       .then(resolve, (cause) => reject(new ApiError('network_error', { cause })));
   });
 }
@@ -44,11 +35,10 @@ function createResponseError(status, text) {
  * `{isNotModified: true}` if `etag` still matches, and rejects with an `ApiError`.
  */
 export async function sendHttpRequest(url, options = {}) {
-  const { method = 'GET', body, schema, etag, accessToken, signal } = options;
+  const { method = 'GET', body, schema, etag, accessToken } = options;
   const isJson = body !== undefined && !(body instanceof FormData);
   const { status, headers, text } = await fetchWithTimeout(url, {
     method,
-    signal,
     timeoutMs: options.timeoutMs ?? REQUEST_TIMEOUT_MS,
     body: isJson ? JSON.stringify(body) : body,
     headers: {

@@ -57,14 +57,3 @@ it('reports a closed connection as a network error', async () => {
   const request = sendHttpRequest(await startServer(({ socket }) => socket.destroy()));
   await expect(request).rejects.toMatchObject({ code: 'network_error', isConnectionError: true });
 });
-
-it("closes the connection when the caller's signal aborts", async () => {
-  const controller = new AbortController();
-  let socketClosure;
-  const url = await startServer((request, response) => {
-    socketClosure = once(response, 'close');
-    controller.abort();
-  });
-  await expect(sendHttpRequest(url, controller)).rejects.toMatchObject({ code: 'aborted' });
-  await socketClosure;
-});
