@@ -1,4 +1,3 @@
-import { topicListSchema } from '@kapualj/domain/news';
 import { MAX_TOPIC_COUNT } from '@kapualj/domain/users';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/ui/Button';
@@ -9,6 +8,7 @@ import { Skeleton } from '../components/ui/Skeleton';
 import { Text } from '../components/ui/Text';
 import { useSettings } from '../context/SettingsContext';
 import { useCachedResource } from '../hooks/useCachedResource';
+import { TOPICS } from '../services/api-resources';
 import { navigateBack } from '../utils/navigation';
 
 function TopicChoices({ topics }) {
@@ -36,7 +36,7 @@ function TopicChoices({ topics }) {
 
 export default function TopicsScreen() {
   const { t } = useTranslation();
-  const resource = useCachedResource('/topics', { schema: topicListSchema });
+  const resource = useCachedResource(TOPICS.path, TOPICS);
   return (
     <Screen
       eyebrow={t('news.topics.eyebrow')}

@@ -1,8 +1,8 @@
-import { configSchema } from '@kapualj/domain/config';
 import { createContext, use, useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeferredSend } from '../hooks/useDeferredSend';
 import { useIsAppActive } from '../hooks/useIsAppActive';
+import { CONFIG } from '../services/api-resources';
 import { openMessage, refreshAfterMessage } from '../services/inbox';
 import { createPushRegistration, isPushEnabled } from '../services/push-registration';
 import { showToast } from '../utils/toast';
@@ -43,7 +43,7 @@ export function PushProvider({ children }) {
   );
 
   async function offerPushPermission() {
-    const config = await resources.readEntry({ path: '/config', schema: configSchema });
+    const config = await resources.readEntry(CONFIG);
     const { permission, choice } = registration.getState();
     const canAsk = !choice && ['undetermined', 'denied'].includes(permission);
     if (!canAsk || !config?.data?.isPushAvailable) return;

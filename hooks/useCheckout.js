@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { reportPaymentReturn, startPayment } from '../services/orders';
-import { getOrderResource } from '../services/ticket-resources';
+import { getOrderResource } from '../services/api-resources';
 import { useAction } from './useAction';
 import { useCachedResource } from './useCachedResource';
 import { useInterval } from './useInterval';

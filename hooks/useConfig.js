@@ -1,5 +1,4 @@
-import { configSchema } from '@kapualj/domain/config';
+import { CONFIG } from '../services/api-resources';
 import { useCachedResource } from './useCachedResource';
 
-export const useConfig = () =>
-  useCachedResource('/config', { schema: configSchema, isPinned: true });
+export const useConfig = () => useCachedResource(CONFIG.path, CONFIG);

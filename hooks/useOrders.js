@@ -1,4 +1,4 @@
-import { ORDERS } from '../services/ticket-resources';
+import { ORDERS } from '../services/api-resources';
 import { useCachedResource } from './useCachedResource';
 import { useNow } from './useNow';
 

@@ -1,10 +1,10 @@
-import { placeListSchema } from '@kapualj/domain/places';
+import { PLACES } from '../services/api-resources';
 import { useCachedResource } from './useCachedResource';
 
 const NO_PLACES = [];
 
 /** The resource of `GET /places`, with its items as `places`. */
 export function usePlaces() {
-  const resource = useCachedResource('/places', { schema: placeListSchema });
+  const resource = useCachedResource(PLACES.path, PLACES);
   return { ...resource, places: resource.data?.items ?? NO_PLACES };
 }

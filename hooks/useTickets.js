@@ -1,4 +1,4 @@
-import { TICKETS } from '../services/ticket-resources';
+import { TICKETS } from '../services/api-resources';
 import { useCachedResource } from './useCachedResource';
 
 export const useTickets = () => useCachedResource(TICKETS.path, TICKETS);

@@ -1,6 +1,6 @@
 import { orderSchema, paymentStartSchema } from '@kapualj/domain/orders';
 import { sendHttpRequest } from './api/http-request';
-import { EVENTS, ORDERS, TICKETS, getOrderResource } from './ticket-resources';
+import { EVENTS, ORDERS, TICKETS, getOrderResource } from './api-resources';
 
 /** After a change to an order, the saved seat counts, orders and tickets are all out of date. */
 export const invalidatePurchases = (resources) =>
@@ -23,7 +23,9 @@ export async function createOrder({ api, resources }, input) {
 }
 
 /** Resolves to the address of the payment sheet. */
-export async function startPayment({ api }, orderId) {
+export async function startPayment({ api, resources }, orderId) {
+  // The payment can succeed after the app is closed, and data saver would then keep the old list.
+  resources.invalidate(TICKETS.path);
   const options = { method: 'POST', schema: paymentStartSchema };
   return (await api.sendRequest(`/orders/${orderId}/payments`, options)).paymentUrl;
 }

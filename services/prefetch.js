@@ -1,16 +1,21 @@
-import { dailyInfoSchema } from '@kapualj/domain/daily';
 import {
   MAX_ARTICLE_BATCH_SIZE,
   newsFeedSchema,
   newsItemListSchema,
   newsItemSchema,
-  roadClosureListSchema,
-  topicListSchema,
 } from '@kapualj/domain/news';
-import { placeListSchema } from '@kapualj/domain/places';
 import { buildPath } from '../utils/build-path';
+import {
+  DAILY_INFO,
+  EVENTS,
+  EVENT_CATEGORIES,
+  ORDERS,
+  PLACES,
+  ROAD_CLOSURES,
+  TICKETS,
+  TOPICS,
+} from './api-resources';
 import { loadNextPages } from './cache/load-next-pages';
-import { EVENTS, EVENT_CATEGORIES, ORDERS, TICKETS } from './ticket-resources';
 
 // What a screen or an earlier prefetch loaded this recently is not requested again.
 const MAX_AGE_MS = 30 * 60_000;
@@ -18,13 +23,7 @@ const MAX_AGE_MS = 30 * 60_000;
 const NEXT_EVENT_PAGE_COUNT = 3;
 const headers = { purpose: 'prefetch' };
 
-const PUBLIC_RESOURCES = [
-  { path: '/daily', schema: dailyInfoSchema },
-  { path: '/topics', schema: topicListSchema },
-  { path: '/places', schema: placeListSchema },
-  { path: '/road-closures', schema: roadClosureListSchema },
-  EVENT_CATEGORIES,
-];
+const PUBLIC_RESOURCES = [DAILY_INFO, TOPICS, PLACES, ROAD_CLOSURES, EVENT_CATEGORIES];
 
 const prefetchResource = (resources, resource) =>
   resources.revalidateEntry(resource, { headers, maxAgeMs: MAX_AGE_MS });

@@ -12,7 +12,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { ListScreen } from '../../components/ui/ListScreen';
 import { useNow } from '../../hooks/useNow';
 import { usePagedResource } from '../../hooks/usePagedResource';
-import { EVENTS } from '../../services/ticket-resources';
+import { EVENTS } from '../../services/api-resources';
 import { buildPath } from '../../utils/build-path';
 import { getPresetRanges } from '../../utils/date-ranges';
 

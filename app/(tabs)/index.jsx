@@ -1,4 +1,3 @@
-import { dailyInfoSchema } from '@kapualj/domain/daily';
 import { formatInstant } from '@kapualj/domain/format';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -19,6 +18,7 @@ import { useCachedResource } from '../../hooks/useCachedResource';
 import { useConfig } from '../../hooks/useConfig';
 import { useNewsFeed } from '../../hooks/useNewsFeed';
 import { useNow } from '../../hooks/useNow';
+import { DAILY_INFO } from '../../services/api-resources';
 
 const WORDMARK_ACCENT_INDEX = 'Kapu'.length;
 
@@ -28,7 +28,7 @@ export default function HomeScreen() {
   const { topics } = useSettings().settings;
   const [feedName, setFeedName] = useState('personal');
   const config = useConfig();
-  const daily = useCachedResource('/daily', { schema: dailyInfoSchema });
+  const daily = useCachedResource(DAILY_INFO.path, DAILY_INFO);
   const feed = useNewsFeed(feedName);
   // Read from one feed, so that the banner stays in place while another feed loads.
   const pinnedItem = useNewsFeed('personal').data?.pinnedItem;

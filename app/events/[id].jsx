@@ -5,7 +5,7 @@ import { EventDetail } from '../../components/events/EventDetail';
 import { ResourceView } from '../../components/ui/ResourceView';
 import { Screen } from '../../components/ui/Screen';
 import { useCachedResource } from '../../hooks/useCachedResource';
-import { EVENTS } from '../../services/ticket-resources';
+import { EVENTS } from '../../services/api-resources';
 
 const OPTIONS = { schema: eventSchema, listPath: EVENTS.path, isLive: true };
 

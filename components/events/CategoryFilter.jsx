@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCachedResource } from '../../hooks/useCachedResource';
-import { EVENT_CATEGORIES } from '../../services/ticket-resources';
+import { EVENT_CATEGORIES } from '../../services/api-resources';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Chip } from '../ui/Chip';
 import { ChoiceRow } from '../ui/ChoiceRow';

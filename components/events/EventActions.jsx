@@ -3,12 +3,16 @@ import { useServices } from '../../context/ServicesContext';
 import { createCalendarFile } from '../../utils/calendar-file';
 import { showToast } from '../../utils/toast';
 import { IconButton } from '../ui/IconButton';
+import { ShareButton } from '../ui/ShareButton';
 
 export function EventActions({ event }) {
   const { t } = useTranslation();
   const { api, sharing } = useServices();
-  const url = api.resolveUrl(`/esemenyek/${event.id}`);
-  const showFailure = () => showToast(t('events.shareFailed'), { type: 'error' });
+  const path = `/esemenyek/${event.id}`;
+  const shareCalendarFile = () =>
+    sharing
+      .shareFile(createCalendarFile(event, api.resolveUrl(path)))
+      .catch(() => showToast(t('common.shareFailed'), { type: 'error' }));
 
   return (
     <>
@@ -16,14 +20,10 @@ export function EventActions({ event }) {
         <IconButton
           icon="calendar-outline"
           label={t('events.addToCalendar')}
-          onPress={() => sharing.shareFile(createCalendarFile(event, url)).catch(showFailure)}
+          onPress={shareCalendarFile}
         />
       )}
-      <IconButton
-        icon="share-outline"
-        label={t('common.share')}
-        onPress={() => sharing.shareLink({ title: event.title, url }).catch(showFailure)}
-      />
+      <ShareButton title={event.title} path={path} />
     </>
   );
 }
