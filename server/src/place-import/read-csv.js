@@ -38,26 +38,29 @@ function assertLineCount(text) {
   }
 }
 
-function parseRows(text, options) {
-  return parse(text, {
+function parseRows(text, { columnCount = 1, ...options }) {
+  // The parser builds an Error for each row whose length differs from the first one's, which is slow
+  // after a title row. So an added, uncounted first row has the header's length.
+  return parse(`${options.delimiter.repeat(columnCount - 1)}\n${text}`, {
     record_delimiter: '\n',
     relax_column_count: true,
     relax_quotes: true,
     skip_empty_lines: true,
     ltrim: true,
     ...options,
-    on_record: (values, info) => createTableRow(values, info.records + info.empty_lines),
+    on_record: (values, info) => createTableRow(values, info.records + info.empty_lines - 1),
   });
 }
 
 /** Counting characters would be misled by decimal commas, so the most plausible header decides. */
-function selectDelimiter(text) {
+function detectLayout(text) {
   const sample = text.trimStart().slice(0, SAMPLE_LENGTH);
   const candidates = DELIMITERS.map((delimiter) => ({
     delimiter,
     header: findHeader(parseRows(sample, { delimiter, skip_records_with_error: true })),
   }));
-  return selectBest(candidates, ({ header }) => header.score).delimiter;
+  const { delimiter, header } = selectBest(candidates, (candidate) => candidate.header.score);
+  return { delimiter, columnCount: header.fields.length || 1 };
 }
 
 /** The rows that are not empty, numbered as a spreadsheet shows them. */
@@ -65,10 +68,10 @@ export function readCsvRows(fileText) {
   const text = clearBlankLines(fileText);
   assertLineCount(text);
   try {
-    return parseRows(text, { delimiter: selectDelimiter(text) });
+    return parseRows(text, detectLayout(text));
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    const rowNumber = error.records + error.empty_lines + 1;
-    throw createFileError('invalid_csv', `row ${rowNumber}: ${error.message}`, { rowNumber });
+    const rowNumber = error.records + error.empty_lines;
+    throw createFileError('invalid_csv', `row ${rowNumber}: ${error.code}`, { rowNumber });
   }
 }
