@@ -25,9 +25,10 @@ it.each([
   },
 );
 
-it('clears a field that an update sets to null', async () => {
-  const { id } = await createTestEvent(backend, { capacity: 40 });
-  expect((await editor.put(`/staff/events/${id}`, { capacity: null })).body.capacity).toBeNull();
+it('clears a field that an update sets to null, and keeps the omitted ticket types', async () => {
+  const { id, ticketTypes } = await createTestEvent(backend, { capacity: 400 });
+  const { body } = await editor.put(`/staff/events/${id}`, { capacity: null });
+  expect(body).toMatchObject({ capacity: null, ticketTypes });
 });
 
 it('refuses a draft of a resource that would be served at once', async () => {
