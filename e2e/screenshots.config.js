@@ -1,0 +1,7 @@
+import config from './playwright.config.js';
+
+export default {
+  ...config,
+  testMatch: 'screenshots/readme.js',
+  use: { ...config.use, deviceScaleFactor: 1.5 },
+};
