@@ -110,6 +110,15 @@ describe('rate limits behind a trusted proxy', () => {
     expect(await collectStatuses(3, sendFrom('198.51.100.1'))).toEqual([401, 401, 429]);
     expect(await collectStatuses(1, sendFrom('198.51.100.2'))).toEqual([401]);
   });
+
+  it("stops one address from using up the transport service's request cap", async () => {
+    const sendFrom = (address, path) => () =>
+      backend.guest.get(path, { 'x-forwarded-for': address });
+    const path = '/transport/stops/nearby?lat=47.53&lon=19.06';
+    expect(await collectStatuses(2, sendFrom('198.51.100.3', path))).toEqual([200, 429]);
+    expect(await collectStatuses(1, sendFrom('198.51.100.3', '/topics'))).toEqual([200]);
+    expect(await collectStatuses(1, sendFrom('198.51.100.4', path))).toEqual([200]);
+  });
 });
 
 describe('overload', () => {

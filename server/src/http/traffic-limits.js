@@ -26,15 +26,23 @@ export async function createLoadSheddingHook(app, { settings, database }) {
   };
 }
 
-/** An onRequest hook that counts requests per account, or per address for a guest. */
+const getLimitDivisor = (request) => request.routeOptions.config.rateLimitDivisor ?? 1;
+
+/**
+ * An onRequest hook that counts requests per account, or per address for a guest. Routes with a
+ * `config.rateLimitDivisor` are counted apart, against that fraction of the limit.
+ */
 export async function createRateLimitHook(app, { settings }) {
   await app.register(rateLimit, { global: false, cache: MAX_TRACKED_CALLERS });
   const checkLimit = app.createRateLimit({
     timeWindow: MINUTE_MS,
     cache: MAX_TRACKED_CALLERS,
-    keyGenerator: (request) => getAccountId(request) ?? request.ip,
+    keyGenerator: (request) => `${getLimitDivisor(request)} ${getAccountId(request) ?? request.ip}`,
     max: (request) =>
-      getAccountId(request) ? settings.rateLimitPerAccount : settings.rateLimitPerAddress,
+      Math.ceil(
+        (getAccountId(request) ? settings.rateLimitPerAccount : settings.rateLimitPerAddress) /
+          getLimitDivisor(request),
+      ),
   });
   return async function limitRate(request, reply) {
     if (request.routeOptions.config.isProbe) return;

@@ -24,6 +24,8 @@ import { listGridCellStops, searchStops } from './stops.js';
 
 // Below the app's polling interval, so that every poll moves the vehicle.
 const TRIP_MAX_AGE_MS = TRIP_REFRESH_MS - 500;
+// With the default limit, one address can use a third of the upstream request cap.
+const RATE_LIMIT_DIVISOR = 60;
 
 const transportIdSchema = z.string().regex(/^[\w.:~+-]{1,80}$/);
 
@@ -43,7 +45,11 @@ const tripQuerySchema = z.object({ tripId: transportIdSchema, serviceDate: calen
 export function registerTransportRoutes(app, context) {
   // `isCached` is off where the URL, which is the response cache's key, could hold a position.
   function registerRoute(path, { querystring, response, isCached = true }, handleQuery) {
-    const config = { access: 'public', cache: isCached && { tags: ['transport'] } };
+    const config = {
+      access: 'public',
+      cache: isCached && { tags: ['transport'] },
+      rateLimitDivisor: RATE_LIMIT_DIVISOR,
+    };
     const schema = { ...(querystring && { querystring }), response: { 200: response } };
     app.get(`/transport${path}`, { config, schema }, async ({ query }, reply) => {
       await assertFeatureEnabled(context, 'transport');
