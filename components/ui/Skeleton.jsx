@@ -1,8 +1,8 @@
-import { MotiView } from 'moti';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { SCREEN_GAP } from './layout';
+import { MotionView } from './MotionView';
 
 const PULSE_PROPS = {
   from: { opacity: 1 },
@@ -26,5 +26,5 @@ export function Skeleton({ count = 3, height = 104 }) {
       ))}
     </View>
   );
-  return isMotionReduced ? cards : <MotiView {...PULSE_PROPS}>{cards}</MotiView>;
+  return isMotionReduced ? cards : <MotionView {...PULSE_PROPS}>{cards}</MotionView>;
 }
