@@ -33,7 +33,7 @@ export default function HomeScreen() {
   // Read from one feed, so that the banner stays in place while another feed loads.
   const pinnedItem = useNewsFeed('personal').data?.pinnedItem;
   const isFiltered = feedName === 'announcements' || (feedName === 'personal' && topics.length > 0);
-  const refresh = () => Promise.all([feed.refresh(), daily.refresh(), config.refresh()]);
+  const refreshHome = () => Promise.all([feed.refresh(), daily.refresh(), config.refresh()]);
 
   return (
     <ListScreen
@@ -43,7 +43,7 @@ export default function HomeScreen() {
       title={t('home.title')}
       accentIndex={WORDMARK_ACCENT_INDEX}
       actions={<NotificationBell />}
-      resource={{ ...feed, refresh }}
+      resource={{ ...feed, refresh: refreshHome }}
       renderItem={(item) => <NewsCard item={item} />}
       empty={
         <EmptyState

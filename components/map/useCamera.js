@@ -17,7 +17,7 @@ const PAN_STEP = 0.35;
 const REVEAL_MARGIN = 60;
 
 /** `request` is `{positions}` to fit, or `{position, zoom}`. */
-function resolveRequest({ positions, position, zoom }, currentZoom, view, insets) {
+function resolveCameraTarget({ positions, position, zoom }, currentZoom, view, insets) {
   if (positions?.length > 0) return fitCamera(positions, view, insets);
   return centerCamera(projectPosition(position), zoom ?? currentZoom, view, insets);
 }
@@ -26,7 +26,7 @@ function resolveRequest({ positions, position, zoom }, currentZoom, view, insets
 export function useCamera({ requestStore, defaultPosition, view, insets, isInteractive }) {
   const isMotionReduced = useTheme().isMotionReduced || !isInteractive;
   const getTarget = (request, currentZoom) =>
-    resolveRequest(
+    resolveCameraTarget(
       { ...request, position: request.position ?? defaultPosition },
       currentZoom,
       view,

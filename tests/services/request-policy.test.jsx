@@ -45,8 +45,8 @@ async function renderList(options) {
     return null;
   }
   const services = { ...createDeviceServices(), apiUrl: 'https://api.example' };
-  const wrapper = (props) => <DataProviders platformServices={services} {...props} />;
-  const { rerender } = render(<List />, { wrapper });
+  const ServicesWrapper = (props) => <DataProviders platformServices={services} {...props} />;
+  const { rerender } = render(<List />, { wrapper: ServicesWrapper });
   await advanceTime(1);
   await advanceTime(1);
   return {

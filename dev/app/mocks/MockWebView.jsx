@@ -22,9 +22,9 @@ export function MockWebView({ ref, source, accessibilityLabel, ...handlers }) {
     if (isAllowed) setHistory([...history, data.url]);
   });
   useEffect(() => {
-    const listener = (event) => handleMessage(event);
-    window.addEventListener('message', listener);
-    return () => window.removeEventListener('message', listener);
+    const forwardMessage = (event) => handleMessage(event);
+    window.addEventListener('message', forwardMessage);
+    return () => window.removeEventListener('message', forwardMessage);
   }, []);
 
   function handleLoad() {
