@@ -104,3 +104,19 @@ test('a form keeps what was typed through every kind of failure', async ({ admin
     expect(await getEvents()).toHaveLength(1);
   });
 });
+
+test('saving again after a lost response stores the record once', async ({ admin, backend }) => {
+  const { page } = admin;
+  const { name: placeName } = await createTestPlace(backend);
+  const editor = await admin.open('/events/create', 'editor');
+  await fillEventForm(admin, { title: TITLE, placeName, price: '3500' });
+  await admin.fillFields({ Kezdés: '2027. 06. 01. 19:00', Befejezés: '2027. 06. 01. 21:00' });
+  const dropResponse = (route) => route.fetch().then(() => route.abort());
+  await page.route('**/staff/events', dropResponse, { times: 1 });
+
+  await admin.getButton('Mentés').click();
+  await expect(page.getByText('Nincs kapcsolat a kiszolgálóval.')).toBeVisible();
+  await admin.getButton('Mentés').click();
+  await expect(page.getByText('Az előző mentés mégis sikerült.')).toBeVisible();
+  expect((await editor.get('/staff/events')).body.items).toHaveLength(1);
+});

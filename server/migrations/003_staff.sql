@@ -50,3 +50,9 @@ CREATE TABLE audit_entries (
 );
 CREATE INDEX ON audit_entries (occurred_at, id);
 CREATE INDEX ON audit_entries USING gin (search_text gin_trgm_ops);
+
+-- The Idempotency-Key of each recent creation, so that saving again after a lost response adds nothing.
+CREATE TABLE staff_creation_keys (
+  key_hash bytea PRIMARY KEY,
+  expires_at timestamptz(3) NOT NULL
+);

@@ -27,8 +27,12 @@ export const dataProvider = {
   getMany: async (resource, { ids }) => ({
     data: await Promise.all(ids.map((id) => sendRecordRequest(resource, id))),
   }),
-  create: async (resource, { data }) => ({
-    data: await sendStaffRequest(`/${resource}`, { method: 'POST', body: data }),
+  create: async (resource, { data, meta }) => ({
+    data: await sendStaffRequest(`/${resource}`, {
+      method: 'POST',
+      body: data,
+      headers: meta?.headers,
+    }),
   }),
   update: async (resource, { id, data }) => ({
     data: await sendRecordRequest(resource, id, { method: 'PUT', body: data }),

@@ -21,7 +21,7 @@ export function buildUrl(path, query = {}) {
 }
 
 /** Sends `body` as JSON unless it is FormData, and resolves to the parsed response. */
-export async function sendRequest(path, { method = 'GET', body, query, timeoutMs } = {}) {
+export async function sendRequest(path, { method = 'GET', body, query, headers, timeoutMs } = {}) {
   const isUpload = body instanceof FormData;
   const isJson = body !== undefined && !isUpload;
   let response;
@@ -30,6 +30,7 @@ export async function sendRequest(path, { method = 'GET', body, query, timeoutMs
     response = await fetch(buildUrl(path, query), {
       method,
       headers: {
+        ...headers,
         'x-requested-with': 'kapualj',
         ...(isJson && { 'content-type': 'application/json' }),
       },

@@ -1,5 +1,6 @@
 import DeleteIcon from '@mui/icons-material/DeleteOutlineRounded';
 import { Box, Stack } from '@mui/material';
+import { useState } from 'react';
 import {
   RecordContextProvider,
   useDataProvider,
@@ -59,11 +60,15 @@ export function RecordForm({
   // The `meta` keeps this query apart from the partial records that react-admin copies from lists.
   const query = useGetOne(resource, { id, meta: 'form' }, { enabled: Boolean(id), gcTime: 0 });
   const listPath = `/${resource}`;
+  const [creationKey] = useState(() => crypto.getRandomValues(new Uint32Array(4)).join('-'));
 
   async function saveRecord(data) {
     const result = await (id
       ? dataProvider.update(resource, { id, data })
-      : dataProvider.create(resource, { data }));
+      : dataProvider.create(resource, {
+          data,
+          meta: { headers: { 'idempotency-key': creationKey } },
+        }));
     notify('Mentve.', { type: 'success' });
     return result.data;
   }

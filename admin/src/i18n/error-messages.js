@@ -37,6 +37,8 @@ registerErrorMessages({
   feature_disabled: 'Ez a szolgáltatás ki van kapcsolva a beállításokban.',
   validation_failed: 'Néhány adat hibás. Javítsa a megjelölt mezőket.',
   version_conflict: 'Ezt közben valaki más is módosította, ezért nem írtuk felül.',
+  already_created:
+    'Az előző mentés mégis sikerült. Keresse meg a listában, és ott szerkessze tovább.',
   body_too_large: 'A tartalom túl hosszú. Rövidítse le, majd mentse újra.',
   file_too_large: `A fájl túl nagy. Kép legfeljebb ${formatMegabytes(MAX_IMAGE_BYTES)}, más fájl legfeljebb ${formatMegabytes(MAX_IMPORT_BYTES)} lehet.`,
   image_too_large: `A kép túl nagy. Legfeljebb ${formatMegabytes(MAX_IMAGE_BYTES)} és ${MAX_IMAGE_PIXELS / 1e6} megapixel lehet.`,

@@ -13,6 +13,7 @@ import {
 } from '@kapualj/domain/staff-reports';
 import { z } from 'zod';
 import { sendCsv } from '../http/csv.js';
+import { createRecordOnce } from '../staff/create-once.js';
 import { insertReport, locateReport } from './create-report.js';
 import { registerPhotoRoute } from './photo-routes.js';
 import { createReportExport } from './report-export.js';
@@ -68,13 +69,15 @@ export function registerReportStaffRoutes(app, context) {
   app.post(
     '/reports',
     { config, schema: { body: reportInputSchema, response: { 201: staffReportSchema } } },
-    async ({ body }, reply) => {
+    async (request, reply) => {
       const report = {
-        ...locateReport(context, body),
+        ...locateReport(context, request.body),
         id: randomUUID(),
         createdAt: context.clock.now(),
       };
-      await context.database.runInTransaction((transaction) => insertReport(transaction, report));
+      await createRecordOnce(context, request, ({ database }) =>
+        database.runInTransaction((transaction) => insertReport(transaction, report)),
+      );
       return reply.code(201).send(await getStaffReport(context, report.id));
     },
   );

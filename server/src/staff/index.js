@@ -7,6 +7,7 @@ import { registerSessionStaffRoutes, registerStaffSignInRoutes } from './session
 async function deleteExpiredSessions({ database, clock }) {
   await database.execute(sql`DELETE FROM staff_sessions WHERE expires_at < ${clock.now()}`);
   await database.execute(sql`DELETE FROM staff_sign_in_attempts WHERE expires_at < ${clock.now()}`);
+  await database.execute(sql`DELETE FROM staff_creation_keys WHERE expires_at < ${clock.now()}`);
 }
 
 export const staffFeature = {

@@ -1,6 +1,7 @@
 import { createListSchema } from '@kapualj/domain/common-schemas';
 import { z } from 'zod';
 import { createFieldError } from '../http/api-error.js';
+import { createRecordOnce } from './create-once.js';
 
 const changesSchema = z.looseObject({});
 
@@ -48,8 +49,11 @@ export function registerStaffResource(app, context, resource) {
       schema: { body, response: { 201: recordSchema } },
       preValidation: refuseUnsupportedDraft,
     },
-    async (request, reply) =>
-      reply.code(201).send(await resource.createRecord(context, request.body)),
+    async (request, reply) => {
+      const createRecord = (creationContext) =>
+        resource.createRecord(creationContext, request.body);
+      return reply.code(201).send(await createRecordOnce(context, request, createRecord));
+    },
   );
 
   app.put(
