@@ -8,7 +8,8 @@ import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { MAX_JSON_BODY_BYTES } from '@kapualj/domain/limits';
 import Fastify, { LogController } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import { createCachingListener, enableRouteCache } from '../cache/cached-routes.js';
 import { registerStaffScope } from '../staff/staff-scope.js';
 import { assertAccessDeclared, authorizeCaller, identifyCaller } from './access-control.js';
@@ -22,6 +23,12 @@ import { createLoadSheddingHook, createRateLimitHook } from './traffic-limits.js
 const KEEP_ALIVE_TIMEOUT_MS = 72_000;
 // Smaller bodies take at most three packets, and compressing each one would cost more than it saves.
 const COMPRESSION_THRESHOLD_BYTES = 4096;
+
+/** Checks a response and strips its undeclared fields. The schema is compiled at first use. */
+function createSerializer({ schema }) {
+  let compiledSchema;
+  return (data) => JSON.stringify((compiledSchema ??= z.compile(schema)).parse(data));
+}
 
 async function registerPlugins(app, { settings }) {
   const isHttps = settings.publicUrl.startsWith('https:');
@@ -99,7 +106,7 @@ export async function createApp(context) {
       ),
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(createSerializer);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(async ({ method }) => {
     throw new ApiError(404, 'not_found', `No ${method} route has this path`);
