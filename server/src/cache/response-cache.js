@@ -8,6 +8,8 @@ export const ALL_TAGS = '*';
 
 const CHANNEL = 'cache_invalidation';
 const MAX_CACHE_BYTES = 32 * 1024 * 1024;
+// Evicted entries wait for a full garbage collection, so a larger count multiplies the heap.
+const MAX_ENTRY_COUNT = 500;
 const MAX_TRACKED_TAGS = 10_000;
 // Keeps a NOTIFY payload under PostgreSQL's 8,000 bytes.
 const MAX_TAGS_PER_MESSAGE = 100;
@@ -19,6 +21,7 @@ const MAX_TAGS_PER_MESSAGE = 100;
 export async function createResponseCache({ settings, database, clock, logger }) {
   const processId = randomUUID();
   const entries = new LRUCache({
+    max: MAX_ENTRY_COUNT,
     maxSize: MAX_CACHE_BYTES,
     sizeCalculation: ({ response }, url) => response.byteCount + url.length,
   });
