@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { buildInsertValues, sql } from '../database/sql.js';
 import { createFieldError } from '../http/api-error.js';
-import { decodeImage } from './decode-image.js';
+import { transcodeImage } from './transcode-image.js';
 
 const FULL_SIZE_PX = 1600;
 // Fills a list card on a phone with two device pixels per point.
@@ -21,12 +21,15 @@ export async function insertImage({ database, clock }, content, { fullContent, t
 
 /** Stores an uploaded public image in both sizes, once per content, and returns its id. */
 export async function storeImage(context, content) {
-  const image = await decodeImage(content, FULL_SIZE_PX);
-  const thumbnail = image
-    .clone()
-    .resize(THUMBNAIL_SIZE_PX, THUMBNAIL_SIZE_PX, { fit: 'inside', withoutEnlargement: true });
-  const [fullContent, thumbnailContent] = await Promise.all(
-    [image, thumbnail].map((pipeline) => pipeline.webp({ effort: 2 }).toBuffer()),
+  const [fullContent, thumbnailContent] = await transcodeImage(
+    content,
+    FULL_SIZE_PX,
+    (createPipeline) =>
+      Promise.all(
+        [FULL_SIZE_PX, THUMBNAIL_SIZE_PX].map((sizePx) =>
+          createPipeline(sizePx).webp({ effort: 2 }).toBuffer(),
+        ),
+      ),
   );
   return insertImage(context, content, { fullContent, thumbnailContent });
 }

@@ -2,18 +2,15 @@ import { DAY_MS } from '@kapualj/domain/budapest-time';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_SIZE_PX, PHOTO_ENCODING_STEPS } from '@kapualj/domain/reports';
 import { getInstantFromNow } from '../clock.js';
 import { sql } from '../database/sql.js';
-import { decodeImage, inspectImage } from '../images/decode-image.js';
+import { transcodeImage, inspectImage } from '../images/transcode-image.js';
 
 // Long enough for a complaint or a warranty claim about the repair.
 const PHOTO_RETENTION_MS = 365 * DAY_MS;
 
-async function compressPhoto(image) {
+async function compressPhoto(createPipeline) {
   let content;
   for (const { sizePx, quality } of PHOTO_ENCODING_STEPS) {
-    content = await image
-      .resize(sizePx, sizePx, { fit: 'inside', withoutEnlargement: true })
-      .jpeg({ quality })
-      .toBuffer();
+    content = await createPipeline(sizePx).jpeg({ quality }).toBuffer();
     if (content.length <= MAX_PHOTO_BYTES) break;
   }
   return content;
@@ -22,7 +19,9 @@ async function compressPhoto(image) {
 /** Re-encodes buffers or files as upright JPEGs within the photo limits, without metadata. */
 export async function encodePhotos(inputs) {
   await Promise.all(inputs.map(inspectImage));
-  return Promise.all(inputs.map((input) => decodeImage(input, MAX_PHOTO_SIZE_PX, compressPhoto)));
+  return Promise.all(
+    inputs.map((input) => transcodeImage(input, MAX_PHOTO_SIZE_PX, compressPhoto)),
+  );
 }
 
 /** `baseUrl` is the API's address for the reporter, and its `/staff` scope for staff. */

@@ -33,22 +33,19 @@ export async function inspectImage(input) {
 }
 
 /**
- * Decodes `input`, a buffer or a file path, into a sharp pipeline: upright, within `maxSizePx` and
- * without metadata. Resolves to `encodeImage(pipeline)`, which shares the concurrency limit.
+ * Resolves to `encodeImage(createPipeline)` for `input`, a buffer or a file path.
+ * `createPipeline(sizePx)` is a sharp pipeline of it: upright, without metadata and within `sizePx`,
+ * which is at most `maxSizePx`. Pixels stay inside libvips, where they cause no garbage collection.
  */
-export async function decodeImage(input, maxSizePx, encodeImage = (pipeline) => pipeline) {
+export async function transcodeImage(input, maxSizePx, encodeImage) {
   const { compression } = await inspectImage(input);
   const source =
     compression === 'hevc' ? await convertHeic(input, maxSizePx).catch(rejectAsUnreadable) : input;
-  return limitConcurrency(async () => {
-    // Some phones write JPEGs that decode correctly but with warnings.
-    const { data, info } = await sharp(source, { failOn: 'error' })
+  // Some phones write JPEGs that decode correctly but with warnings.
+  const createPipeline = (sizePx) =>
+    sharp(source, { failOn: 'error' })
       .autoOrient()
-      .resize(maxSizePx, maxSizePx, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: '#ffffff' })
-      .raw()
-      .toBuffer({ resolveWithObject: true })
-      .catch(rejectAsUnreadable);
-    return encodeImage(sharp(data, { raw: info }));
-  });
+      .resize(sizePx, sizePx, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: '#ffffff' });
+  return limitConcurrency(() => encodeImage(createPipeline).catch(rejectAsUnreadable));
 }
