@@ -31,9 +31,9 @@ function toCamelCase(column) {
   return keysByColumn.get(column);
 }
 
-function convertRow(row) {
+function createRecord(columns, values) {
   const record = {};
-  for (const column in row) record[toCamelCase(column)] = row[column];
+  columns.forEach((column, index) => (record[toCamelCase(column)] = values[index]));
   return record;
 }
 
@@ -42,8 +42,13 @@ function convertRow(row) {
  * A `name` prepares the statement, for a hot query whose text and best plan never change.
  */
 function createQueryMethods(client) {
-  const runQuery = ({ text, values }, { name } = {}) => client.query({ text, values, name, types });
-  const queryRows = async (query, options) => (await runQuery(query, options)).rows.map(convertRow);
+  const runQuery = ({ text, values }, { name } = {}) =>
+    client.query({ text, values, name, types, rowMode: 'array' });
+  async function queryRows(query, options) {
+    const { fields, rows } = await runQuery(query, options);
+    const columns = fields.map(({ name }) => name);
+    return rows.map((values) => createRecord(columns, values));
+  }
   return {
     queryRows,
     /** The first row, or `undefined`. */
@@ -99,7 +104,8 @@ async function* streamRows(pool, { text, values }) {
   let isComplete = false;
   try {
     const stream = new QueryStream(text, values, { types, batchSize: STREAM_BATCH_SIZE });
-    for await (const row of client.query(stream)) yield convertRow(row);
+    for await (const row of client.query(stream))
+      yield createRecord(Object.keys(row), Object.values(row));
     isComplete = true;
   } finally {
     client.release(!isComplete);

@@ -4,11 +4,11 @@ import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
 import etag from '@fastify/etag';
 import formbody from '@fastify/formbody';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { MAX_JSON_BODY_BYTES } from '@kapualj/domain/limits';
 import Fastify, { LogController } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { z } from 'zod';
 import { createCachingListener, enableRouteCache } from '../cache/cached-routes.js';
 import { registerStaffScope } from '../staff/staff-scope.js';
@@ -32,11 +32,15 @@ function createSerializer({ schema }) {
 
 async function registerPlugins(app, { settings }) {
   const isHttps = settings.publicUrl.startsWith('https:');
-  await app.register(helmet, {
+  // @fastify/helmet would build this middleware again for every request.
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: isHttps ? [] : null } },
     // Other sites embed the public images in link previews.
     crossOriginResourcePolicy: { policy: 'cross-origin' },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, done),
+  );
   if (settings.corsOrigin) {
     await app.register(cors, {
       delegator: async (request) => ({
