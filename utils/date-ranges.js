@@ -1,15 +1,9 @@
-import { addCalendarDays, getWeekday } from '@kapualj/domain/budapest-time';
+import { addCalendarDays, getMonthStart, getWeekday } from '@kapualj/domain/budapest-time';
 
 export const DAYS_PER_WEEK = 7;
 
 /** Weeks start on Monday. */
 const getWeekStart = (day) => addCalendarDays(day, -((getWeekday(day) + 6) % DAYS_PER_WEEK));
-
-/** The first day of the month that is `monthCount` months after that of `day`. */
-export function getMonthStart(day, monthCount = 0) {
-  const [year, month] = day.split('-').map(Number);
-  return new Date(Date.UTC(year, month - 1 + monthCount)).toISOString().slice(0, 10);
-}
 
 /** The named `{from, to}` ranges of calendar days that the event filter offers on `today`. */
 export function getPresetRanges(today) {

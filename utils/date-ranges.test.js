@@ -1,7 +1,7 @@
-import { getWeekday } from '@kapualj/domain/budapest-time';
+import { getWeekday, getMonthStart } from '@kapualj/domain/budapest-time';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { getMonthStart, getMonthWeeks, getPresetRanges, selectRangeDay } from './date-ranges';
+import { getMonthWeeks, getPresetRanges, selectRangeDay } from './date-ranges';
 
 it('offers ranges that cross the end of a year', () => {
   expect(getPresetRanges('2027-12-31')).toEqual({

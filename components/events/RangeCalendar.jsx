@@ -1,8 +1,9 @@
+import { getMonthStart } from '@kapualj/domain/budapest-time';
 import { formatInstant } from '@kapualj/domain/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getMonthStart, getMonthWeeks, selectRangeDay } from '../../utils/date-ranges';
+import { getMonthWeeks, selectRangeDay } from '../../utils/date-ranges';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';

@@ -26,6 +26,12 @@ export const getWeekday = (calendarDate) => new Date(calendarDate).getUTCDay();
 export const addCalendarDays = (calendarDate, dayCount) =>
   new Date(Date.parse(calendarDate) + dayCount * DAY_MS).toISOString().slice(0, 10);
 
+/** The first day of the month that is `monthCount` months after that of `day`. */
+export function getMonthStart(day, monthCount = 0) {
+  const [year, month] = day.split('-').map(Number);
+  return new Date(Date.UTC(year, month - 1 + monthCount)).toISOString().slice(0, 10);
+}
+
 /**
  * The instants at which Budapest clocks show `localDateTime` (`2027-10-31T02:30`), earliest first:
  * none in the hour that spring skips, two in the hour that autumn repeats, otherwise one.

@@ -1,5 +1,5 @@
 import { ledgerQuerySchema } from '@kapualj/domain/box-office';
-import { addCalendarDays, toCalendarDate } from '@kapualj/domain/budapest-time';
+import { addCalendarDays, getMonthStart, toCalendarDate } from '@kapualj/domain/budapest-time';
 import DownloadIcon from '@mui/icons-material/DownloadRounded';
 import { Box } from '@mui/material';
 import { useState } from 'react';
@@ -8,8 +8,6 @@ import { downloadFile } from '../api/download-file.js';
 import { CalendarDateInput } from '../form/CalendarDateInput.jsx';
 import { FormDialogButton } from '../form/FormDialogButton.jsx';
 import { ChoiceChips } from '../ui/ChoiceChips.jsx';
-
-const getMonthStart = (calendarDate) => `${calendarDate.slice(0, 7)}-01`;
 
 function listPeriods() {
   const today = toCalendarDate(Date.now());
